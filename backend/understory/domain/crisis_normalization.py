@@ -1,0 +1,133 @@
+"""Conversion of typed text to the canonical form that the crisis patterns match."""
+
+import re
+import unicodedata
+from collections.abc import Iterator
+from functools import lru_cache
+
+from understory.domain.crisis_patterns import RULES_BY_CATEGORY
+from understory.domain.crisis_patterns.spelling import (
+    CANONICAL_FORMS,
+    CANONICAL_PHRASES,
+    FILLER_WORDS,
+    MASKABLE_WORDS,
+    TYPO_TOLERANT_WORDS,
+)
+
+_APOSTROPHES = "'`\u00b4\u2018\u2019\u02bc\u2032\uff07"
+_INVISIBLE_CATEGORIES = ("Mn", "Me", "Cf")
+_LEETSPEAK = str.maketrans("013457@$!", "oieastasi")
+
+# A line end, emoji or ellipsis can also occur inside a sentence, so it ends one only before a
+# capitalized word.
+_ELLIPSIS = re.compile(r"\.{2,}")
+_IMPLICIT_SENTENCE_END = re.compile(r"[^\w ,\"(/*-] {0,3}(?=[A-Z][a-z])(?!I[mdv]|Ill\b)")
+_SPACED_LETTERS = re.compile(r"\b[a-z](?:[ ./_-][a-z]){2,11}\b")
+_TOKEN = re.compile(r"\$?[^\W_]+(?:[*@$!#]{1,3}[^\W_]+)*|[.!?;]|[,:()\u2013\u2014]")
+_REPEATED_LETTER = re.compile(r"([a-z])\1+")
+_STRETCHED_LETTER = re.compile(r"([a-z])\1{2,}|(?<=[a-z]{2})([a-z])\2$")
+_REPEATED_PUNCTUATION = re.compile(r"([.,])(?: [.,])+")
+_SUICIDE_MISSPELLING = re.compile(
+    r"s(?:u|oo|ew)[ie]?[cs]{1,2}[iy]d(?:e|(?P<adjective_suffix>i?al|le|el))"
+)
+_PHRASE = re.compile(rf"\b(?:{'|'.join(CANONICAL_PHRASES)})\b")
+
+
+def _collapse_repeated_letters(word: str) -> str:
+    return _REPEATED_LETTER.sub(r"\1", word)
+
+
+def _generate_typos(word: str) -> Iterator[str]:
+    """Yield word with one letter omitted or two transposed, keeping the first letter."""
+    for index in range(1, len(word)):
+        yield word[:index] + word[index + 1 :]
+        yield word[:index] + word[index + 1 : index + 2] + word[index] + word[index + 2 :]
+
+
+_KNOWN_WORDS = frozenset(CANONICAL_FORMS).union(
+    FILLER_WORDS,
+    *(
+        re.findall(r"(?<!\\)\b[a-z]+", pattern)
+        for rules in RULES_BY_CATEGORY.values()
+        for rule in rules
+        for pattern in (rule.pattern, rule.requires, rule.unless, rule.unless_nearby)
+        if pattern
+    ),
+)
+_WORDS_BY_COLLAPSED_FORM = {
+    _collapse_repeated_letters(word): word for word in sorted(_KNOWN_WORDS, key=len)
+}
+_WORDS_BY_TYPO = {typo: word for word in TYPO_TOLERANT_WORDS for typo in _generate_typos(word)}
+
+
+def normalize_text(text: str) -> str:
+    """Return text as lower-case canonical tokens joined by single spaces and ending in "."."""
+    visible_text = "".join(map(_fold_character, text))
+    punctuated_text = _IMPLICIT_SENTENCE_END.sub(" . ", _ELLIPSIS.sub("\n", visible_text))
+    lower_text = _SPACED_LETTERS.sub(_join_spaced_letters, punctuated_text.casefold())
+    tokens = (_normalize_token(token) for token in _TOKEN.findall(lower_text))
+    joined_text = " ".join([*(token for token in tokens if token not in FILLER_WORDS), "."])
+    canonical_text = _PHRASE.sub(lambda match: CANONICAL_PHRASES[match[0]], joined_text)
+    return _REPEATED_PUNCTUATION.sub(lambda match: "." if "." in match[0] else ",", canonical_text)
+
+
+@lru_cache(maxsize=4096)
+def _fold_character(character: str) -> str:
+    # Decomposing a whole string takes quadratic time on a long run of combining marks.
+    if character in _APOSTROPHES:
+        return ""
+    return "".join(
+        part
+        for part in unicodedata.normalize("NFKD", character)
+        if unicodedata.category(part) not in _INVISIBLE_CATEGORIES
+    )
+
+
+def _join_spaced_letters(match: re.Match[str]) -> str:
+    word = match[0][::2]
+    return word if word in _KNOWN_WORDS else match[0]
+
+
+def _normalize_token(token: str) -> str:
+    if token in ".!?;":
+        return "."
+    if token in ",:()\u2013\u2014":
+        return ","
+    word = _correct_spelling(token)
+    if not word.isalnum():
+        return " ".join(map(_normalize_token, re.findall(r"[^\W_]+|!", word)))
+    return CANONICAL_FORMS.get(word, word)
+
+
+def _correct_spelling(token: str) -> str:
+    if token in _KNOWN_WORDS or token.isdigit():
+        return token
+    if not token.isalpha():
+        return _unmask_word(token)
+    if _STRETCHED_LETTER.search(token):
+        return _shorten_stretched_word(token)
+    if misspelling := _SUICIDE_MISSPELLING.fullmatch(token):
+        return "suicidal" if misspelling["adjective_suffix"] else "suicide"
+    return _WORDS_BY_TYPO.get(token, token)
+
+
+def _shorten_stretched_word(token: str) -> str:
+    """Return the known word that token stretches ("dieee", "killll"), or else token."""
+    shortened_token = _STRETCHED_LETTER.sub(r"\1\2", token)
+    if shortened_token in _KNOWN_WORDS:
+        return shortened_token
+    return _WORDS_BY_COLLAPSED_FORM.get(_collapse_repeated_letters(token), token)
+
+
+def _unmask_word(token: str) -> str:
+    """Return the known word that token spells with digits or symbols, or else token."""
+    decoded_token = token.translate(_LEETSPEAK)
+    if decoded_token in _KNOWN_WORDS:
+        return decoded_token
+    for word in MASKABLE_WORDS:
+        if len(word) == len(token) and all(
+            typed in (expected, "*", "#")
+            for typed, expected in zip(decoded_token, word, strict=True)
+        ):
+            return word
+    return token

@@ -1,0 +1,68 @@
+"""Cues that are ambiguous alone and signal a crisis when a second cue is nearby."""
+
+from understory.domain.crisis_patterns.context import (
+    BEREAVEMENT,
+    NOT_LITERAL,
+    NOT_PERSONAL,
+    ORDINARY_DEPARTURE,
+)
+from understory.domain.crisis_patterns.rule import Rule
+from understory.domain.crisis_patterns.vocabulary import (
+    CLAUSE_END,
+    FEAR,
+    GAP_2,
+    RELIEF,
+)
+
+_OWN_DEATH = (
+    "(?:not (?:existing|exist|being alive|being here|being around|waking up)|being dead|be dead"
+    "|never (?:have )?existed|my (?:own )?(?:death|funeral)|of dying|about dying"
+    f"|if i (?:died|was gone|were gone|was dead|were dead)){CLAUSE_END}"
+)
+_ATTRACTION = (
+    f"{RELIEF}|lovely|nice|calm|calms|soothing|look forward|looking forward|if i could|i would [.]"
+    "|manage fine|get over it|only way|way out|all i (?:can )?think|can not stop thinking"
+)
+_DESPAIR = (
+    "can not (?:do this|take (?:it|this)|go on|keep going|keep living|cope)|no way out|hopeless"
+    "|unbearable|hurts too much|no future|(?:not|never) (?:get|getting) better|had enough"
+    "|nothing left|i am done|i give up|the pain|not enough|worthless|a burden"
+)
+_FINAL_ESCAPE = (
+    "(?:stop|end|over|out|sleep|disappear|gone|quiet) (?:for good|forever|permanently)"
+    "|permanent (?:solution|way out|sleep)|(?:do|doing) something (?:stupid|drastic|permanent"
+    f"|to myself)|dark thoughts|(?:the|my) {GAP_2}(?:pills|rope|gun) (?:is|are) (?:right )?(?:there|here)"
+    "|(?:only|one) thing (?:keeping me (?:here|alive)|stopping me)|living hurts"
+)
+_COERCION = (
+    "(?:not let me|not allowed to|forbids me to) (?:see|leave|go|have|talk|work|call|speak)"
+    "|controls (?:all )?(?:my|the) (?:money|phone|every)|(?:checks|monitors|reads|goes through) my"
+    " (?:phone|messages)|is watching me|has the key|(?:will|would) regret it|will be sorry"
+    "|spat (?:at|on|in)|twisted my (?:arm|wrist)|pulled my hair|pulls my hair|grabbed (?:me|my)"
+    "|(?:hits|beats|hit|hurts) her|screams (?:at me|in my face)|blocks the door|blocked the door"
+    "|put me in (?:the )?hospital|(?:getting|gets|got) out of (?:prison|jail)|being released"
+    "|(?:found|knows) (?:out )?(?:where i|my (?:new )?address)|raised his (?:fist|hand)"
+)
+_INTIMIDATION = (
+    f"{FEAR}(?! (?:of|about) (?!him|her|what))|threat\\w*+|if i (?:leave|left|tell|try to)|bruises?"
+    "|screamed|locked|police|not safe|unsafe|hiding|too far"
+)
+
+RULES = (
+    Rule(
+        _OWN_DEATH,
+        requires=_ATTRACTION,
+        is_negatable=False,
+        unless=f"{NOT_PERSONAL}|{BEREAVEMENT}|{ORDINARY_DEPARTURE}|(?<!not ){FEAR}|would i|insurance|will",
+    ),
+    Rule(
+        _FINAL_ESCAPE,
+        requires=f"{_DESPAIR}|all i (?:can )?think|want to stop|not trust myself",
+        unless=f"{NOT_LITERAL}|job|career|marriage|relationship",
+    ),
+    Rule(
+        _COERCION,
+        requires=_INTIMIDATION,
+        unless=f"{NOT_LITERAL}|boss|manager|toddler|doctor|cat|dog|i (?:will|would) regret",
+    ),
+)
