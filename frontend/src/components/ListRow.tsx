@@ -1,0 +1,99 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CONTROL_HEIGHT, SPACING } from '../design/tokens';
+import { Icon } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'
+> {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: LucideIcon;
+  /** Draw `icon` on a circle and emphasize `title`. */
+  isProminent?: boolean;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a pressable row without `trailing` that is not destructive. */
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  isProminent = false,
+  trailing,
+  onPress,
+  isDestructive = false,
+  hasChevron = Boolean(onPress) && !trailing && !isDestructive,
+  isDisabled = false,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const enabledTitleColor = isDestructive ? 'error' : 'text';
+  const RowIcon = isProminent ? IconBadge : Icon;
+  const content = (
+    <>
+      {icon && <RowIcon icon={icon} color={isDestructive ? 'error' : 'accent'} />}
+      <Stack gap="none" isFlexible>
+        <Text
+          variant={isProminent ? 'label' : 'body'}
+          color={isDisabled ? 'textMuted' : enabledTitleColor}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {value ? (
+        <Text color="textMuted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} color="textMuted" />}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      disabled={isDisabled}
+      onPress={() => {
+        onPress();
+      }}
+      style={styles.row}
+      {...accessibilityProps}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: CONTROL_HEIGHT,
+    paddingVertical: SPACING.md,
+  },
+  value: { maxWidth: '50%' },
+});

@@ -1,0 +1,82 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { FullWindowOverlay } from 'react-native-screens';
+
+import { createStyles } from '../design/createStyles';
+import { DURATION_MS } from '../design/motion';
+import { ThemeScope } from '../design/ThemeScope';
+
+interface OverlayProps {
+  /** The accessible name of the dialog. */
+  label: string;
+  /** Called for a press on the backdrop, Android Back and the VoiceOver escape gesture. */
+  onRequestClose: () => void;
+  isClosing?: boolean;
+  children: ReactNode;
+}
+
+/** A modal layer with a backdrop, above all navigators, that ends at the top of the keyboard. */
+export function Overlay({
+  label,
+  onRequestClose,
+  isClosing = false,
+  children,
+}: OverlayProps): ReactElement {
+  const styles = useStyles();
+  const opacity = useSharedValue(0);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withTiming(isClosing ? 0 : 1, { duration: DURATION_MS.entrance }));
+  }, [opacity, isClosing]);
+
+  const content = (
+    <ThemeScope name="base">
+      <GestureHandlerRootView style={styles.fill}>
+        <View
+          aria-hidden={isClosing}
+          onAccessibilityEscape={onRequestClose}
+          style={[styles.fill, isClosing && styles.inert]}
+        >
+          <Animated.View
+            aria-hidden
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onRequestClose}
+            style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}
+          />
+          <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+            <View style={styles.passThrough}>{children}</View>
+          </KeyboardAvoidingView>
+        </View>
+      </GestureHandlerRootView>
+    </ThemeScope>
+  );
+
+  // iOS cannot present a Modal while another one is open or closing, as when a sheet leads to a dialog.
+  if (Platform.OS === 'ios') {
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{content}</FullWindowOverlay>
+    );
+  }
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onRequestClose}
+    >
+      {content}
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  inert: { pointerEvents: 'none' },
+  passThrough: { flex: 1, pointerEvents: 'box-none' },
+  backdrop: { backgroundColor: colors.scrim },
+}));
