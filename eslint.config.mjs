@@ -92,6 +92,12 @@ export default defineConfig(
     },
   },
   {
+    name: 'Playwright fixtures',
+    files: ['e2e/**/*.ts'],
+    // Playwright requires a destructuring pattern even in a fixture without dependencies.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     name: 'Jest tests',
     files: JEST_FILES,
     extends: [jest.configs['flat/recommended']],
