@@ -27,6 +27,7 @@ export interface PushService {
 }
 
 const CHANNEL_ID = 'reminders';
+const MINIMUM_LEAD_TIME_MS = 1_000;
 
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS === 'android') {
@@ -81,8 +82,12 @@ async function cancel(habitId: string): Promise<void> {
 async function schedule(habitId: string, time: ReminderSchedule): Promise<void> {
   await createAndroidChannel();
   await cancel(habitId);
+  // iOS rejects a trigger in the past, and a date can pass while earlier calls are awaited.
+  const futureDates = time.dates.filter(
+    (date) => getLocalInstant(date, time.clockTime).getTime() > Date.now() + MINIMUM_LEAD_TIME_MS,
+  );
   await Promise.all(
-    time.dates.map((date) =>
+    futureDates.map((date) =>
       Notifications.scheduleNotificationAsync({
         identifier: `${habitId}@${date}`,
         content: { title: time.title, body: time.body, sound: true },
