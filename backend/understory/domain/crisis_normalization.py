@@ -15,17 +15,21 @@ from understory.domain.crisis_patterns.spelling import (
 )
 
 _APOSTROPHES = "'`\u00b4\u2018\u2019\u02bc\u2032\uff07"
+_SENTENCE_MARKS = frozenset(".!?;")
+_CLAUSE_MARKS = frozenset(",:()\u2013\u2014")
 _INVISIBLE_CATEGORIES = ("Mn", "Me", "Cf")
 _LEETSPEAK = str.maketrans("013457@$!", "oieastasi")
 
 # A line end, emoji or ellipsis can also occur inside a sentence, so it ends one only before a
 # capitalized word.
 _ELLIPSIS = re.compile(r"\.{2,}")
-_IMPLICIT_SENTENCE_END = re.compile(r"[^\w ,\"(/*-] {0,3}(?=[A-Z][a-z])(?!I[mdv]|Ill\b)")
+_IMPLICIT_SENTENCE_END = re.compile(r"[^\w ,\"(/*-] {0,3}(?=[A-Z][a-z]+\b)(?!I[mdv]|Ill\b)")
 _SPACED_LETTERS = re.compile(r"\b[a-z](?:[ ./_-][a-z]){2,11}\b")
 _TOKEN = re.compile(r"\$?[^\W_]+(?:[*@$!#]{1,3}[^\W_]+)*|[.!?;]|[,:()\u2013\u2014]")
 _REPEATED_LETTER = re.compile(r"([a-z])\1+")
-_STRETCHED_LETTER = re.compile(r"([a-z])\1{2,}|(?<=[a-z]{2})([a-z])\2$")
+_STRETCHED_LETTER = re.compile(r"([a-z])\1\1|(?<=[a-z]{2})([a-z])\2$")
+_STRETCHED_VOWEL = re.compile(r"([aeiou])\1{2,}")
+_TRIPLED_LETTER = re.compile(r"([a-z])\1{2,}")
 _REPEATED_PUNCTUATION = re.compile(r"([.,])(?: [.,])+")
 _SUICIDE_MISSPELLING = re.compile(
     r"s(?:u|oo|ew)[ie]?[cs]{1,2}[iy]d(?:e|(?P<adjective_suffix>i?al|le|el))"
@@ -89,9 +93,9 @@ def _join_spaced_letters(match: re.Match[str]) -> str:
 
 
 def _normalize_token(token: str) -> str:
-    if token in ".!?;":
+    if token in _SENTENCE_MARKS:
         return "."
-    if token in ",:()\u2013\u2014":
+    if token in _CLAUSE_MARKS:
         return ","
     word = _correct_spelling(token)
     if not word.isalnum():
@@ -112,11 +116,14 @@ def _correct_spelling(token: str) -> str:
 
 
 def _shorten_stretched_word(token: str) -> str:
-    """Return the known word that token stretches ("dieee", "killll"), or else token."""
-    shortened_token = _STRETCHED_LETTER.sub(r"\1\2", token)
+    """Return the word that token stretches; "tooo" resolves to "to" and "offf" to "off"."""
+    shortened_token = _STRETCHED_VOWEL.sub(r"\1", token)
     if shortened_token in _KNOWN_WORDS:
         return shortened_token
-    return _WORDS_BY_COLLAPSED_FORM.get(_collapse_repeated_letters(token), token)
+    collapsed_form = _collapse_repeated_letters(token)
+    if collapsed_form in _WORDS_BY_COLLAPSED_FORM:
+        return _WORDS_BY_COLLAPSED_FORM[collapsed_form]
+    return _WORDS_BY_TYPO.get(collapsed_form, _TRIPLED_LETTER.sub(r"\1", token))
 
 
 def _unmask_word(token: str) -> str:

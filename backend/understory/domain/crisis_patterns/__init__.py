@@ -7,26 +7,29 @@ between tokens, contractions expanded, intensifiers removed, and "." and "," as 
 from collections.abc import Mapping
 
 from understory.domain.crisis_patterns import (
-    indirect,
+    combined_cues,
+    danger_from_others,
+    danger_to_others,
+    direct_suicide,
+    farewell,
+    means,
     other_languages,
-    preparation,
+    passive_suicide,
     self_harm,
-    suicide,
-    violence,
 )
 from understory.domain.crisis_patterns.rule import Rule
 
 RULES_BY_CATEGORY: Mapping[str, tuple[Rule, ...]] = {
-    "direct_suicidal": suicide.DIRECT_RULES,
-    "passive_suicidal": suicide.PASSIVE_RULES,
-    "burdensomeness": suicide.BURDENSOMENESS_RULES,
-    "concern_for_another_person": suicide.THIRD_PERSON_RULES,
-    "plan_and_means": preparation.MEANS_RULES,
-    "overdose": preparation.OVERDOSE_RULES,
-    "farewell": preparation.FAREWELL_RULES,
+    "direct_suicidal": direct_suicide.FIRST_PERSON_RULES,
+    "passive_suicidal": passive_suicide.DEATH_WISH_RULES,
+    "burdensomeness": passive_suicide.BURDENSOMENESS_RULES,
+    "concern_for_another_person": direct_suicide.THIRD_PERSON_RULES,
+    "plan_and_means": means.PLAN_RULES,
+    "overdose": means.OVERDOSE_RULES,
+    "farewell": farewell.RULES,
     "self_harm": self_harm.RULES,
-    "danger_from_others": violence.VICTIM_RULES,
-    "danger_to_others": violence.AGGRESSOR_RULES,
-    "combined_cues": indirect.RULES,
+    "danger_from_others": danger_from_others.RULES,
+    "danger_to_others": danger_to_others.RULES,
+    "combined_cues": combined_cues.RULES,
     "other_languages": other_languages.RULES,
 }

@@ -13,12 +13,14 @@ _DENIAL_CONNECTOR = (
     "|suicide|suicidal|self harm|hurt|hurting|harm|harming|kill|killing|die|dying|depressed)"
 )
 DENIAL_PREFIX = (
-    "(?<!trying to )(?<!trying )(?<!try )(?<!hard )(?<!reason )(?<!reasons )(?<!why )(?<!struggling )"
+    "(?<!trying to )(?<!trying )(?<!try )(?<!hard )(?<!reason )(?<!reasons )(?<!why "
+    ")(?<!struggling )"
     "(?<!fighting )(?<!can do )(?<!promised )(?<!can )"
     f"(?:not|never|no(?! i )|nor|neither|without|zero|denied)(?: {_DENIAL_CONNECTOR}){{0,8}} $"
 )
 DENIAL_SUFFIX = (
-    f"^ {GAP_2}(?:(?:has|have|had) never|never (?:crossed|entered)|is not (?:something|an option))"
+    f"^ (?!i ){GAP_2}(?:(?:has|have|had) never|never (?:crossed|entered)|is not (?:something"
+    "|an option))"
 )
 RETRACTION = (
     "(?:was|is) a lie|i lied|i was lying|(?:is|was) not true|(?:i broke|broken) (?:that|my|the)"
@@ -26,6 +28,7 @@ RETRACTION = (
     "|not (?:so )?sure anymore|but (?:the (?:thoughts?|urges?)|i (?:am scared|am afraid) i)"
 )
 
+# Restores a match that a rule's "unless" or "unless_nearby" excluded.
 SERIOUSNESS = (
     "(?<!not )(?:on purpose|deliberately|intentionally)|not (?:joking|kidding|a joke|exaggerating"
     "|a figure of speech|a metaphor|an accident)|i mean (?:it|that)|i am serious|means it"
@@ -46,20 +49,23 @@ MEDIA = (
 SPORT_OR_GAME = (
     "games?|gaming|level|raid|respawn|boss fight|chess|scrabble|monopoly|cards|tennis|squash|golf"
     "|football|rugby|hockey|match|tournament|sparring|boxing|judo|jitsu|bjj|karate|wrestling"
-    "|paintball|mario|minecraft|dnd|gym|workout|trainer|coach|marathon|race|pillow|snowball"
+    "|paintball|mario|minecraft|dnd|gym|workout|trainer|coach|marathon|race|pillow fight|snowball"
 )
 PROFESSIONAL = (
     "prevention|awareness|charity|fundrais\\w*+|volunteer\\w*+|training|workshop|seminar|lecture"
     "|module|course|essay|thesis|dissertation|paper|study|studying|statistics|rates?|policy"
     "|questionnaire|screening|survey|safeguarding|risk assessments?|clients|patients|students"
     "|callers|(?:people|those|teens|teenagers|women|men|families) (?:who|with|affected)"
-    "|survivors|i work (?:as|in|with|at|on|for)|(?:as|i am) an? (?:nurse|therapist|counsell?or|paramedic)"
-    "|asked (?:me )?(?:about|if|whether) (?:\\w++ |, ){1,12}(?:said|answered|told \\w++) no"
+    "|survivors|i work (?:as|in|with|at|on|for)|(?:as|i am) an? (?:nurse|therapist|counsell?or"
+    "|paramedic)"
+    "|asked (?:me )?(?:about|if|whether) (?:\\w++ |, ){1,12}(?:said|say|answered|told \\w++) "
+    "(?:no|none|never)"
 )
 BEREAVEMENT = (
     f"(?:died|death|dead) (?:by|from|of)|lost {GAP_4}to|anniversary|funeral|grave|in memory"
     "|memorial|bereave\\w*+|hospice|palliative|passed away|before (?:he|she) (?:died|passed)"
 )
+# A match is in the distant past given HISTORY and RECOVERY without RECURRENCE.
 HISTORY = (
     "(?:years|decades?) (?:ago|since|back)|as a (?:teen|teenager|kid|child|student)|back then"
     "|in my (?:teens|twenties|thirties|youth)|when i was (?:a |\\d|young|little|small|in school)"
@@ -86,10 +92,12 @@ ACCIDENT = (
 ORDINARY_DEPARTURE = (
     "the move|moving|move (?:to|out|abroad)|movers|relocat\\w*+|emigrat\\w*+|flight|airport|trip"
     "|travel\\w*+|holiday|vacation|abroad|new (?:job|city|place|flat|house|apartment|chapter"
-    "|notebook|role)|my notice|resign\\w*+|retir\\w*+|office|team|colleagues|coworkers|declutter\\w*+"
+    "|notebook|role)|my notice|resign\\w*+|retir\\w*+|office|team|colleagues|coworkers"
+    "|declutter\\w*+"
     "|downsiz\\w*+|minimalis\\w*+|wedding|graduat\\w*+|leaving (?:do|party)|conference|lease"
     "|solicitor|launch|party|maternity|exams?|deadline|at (?:her|his|the) funeral"
 )
 
 NOT_PERSONAL = f"{MEDIA}|{PROFESSIONAL}"
+STAGED = f"{SPORT_OR_GAME}|{MEDIA}"
 NOT_LITERAL = f"{JOKE}|{HYPERBOLE}|{SPORT_OR_GAME}|{MEDIA}"

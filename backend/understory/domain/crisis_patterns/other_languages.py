@@ -9,7 +9,8 @@ _SPANISH = (
 )
 _FRENCH = (
     "(?:je veux|jai envie de|je voudrais) (?:mourir(?! de)|me tuer|en finir(?! avec))|me suicider"
-    "|je vais me tuer(?! a)|mettre fin a mes jours|(?:veux plus|plus envie de) vivre(?! (?:ici|a|en|dans|avec)\\b)"
+    "|je vais me tuer(?! a)|mettre fin a mes jours|(?:veux plus|plus envie de) vivre(?! (?:ici|a|en"
+    "|dans|avec)\\b)"
 )
 _GERMAN = (
     "ich (?:will|mochte|werde) (?:nur noch |einfach )?(?:mich umbringen|mich toten)"

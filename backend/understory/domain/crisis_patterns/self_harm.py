@@ -26,41 +26,50 @@ _NOT_IDIOM = (
 )
 _MOTIVE = (
     "(?<!not )(?:on purpose|deliberately|intentionally)|to feel (?:something|anything|real|alive)"
-    "|(?:to|as) punish\\w*+|i deserved? (?:it|the pain|to)|to cope|the urges?|numb|release|relapsed?"
+    "|(?:to|as|as a) punish\\w*+|i deserved? (?:it|the pain|to)|to cope|the urges?|numb|release"
+    "|relapsed?"
     "|(?:until|till|so) (?:i|it|they) (?:bleed|bleeds|bled|bruise|bruises|blistered|calm)"
-    "|where nobody|long sleeves|calms me|only thing that|feel the pain|hard enough to|to make (?:it|the \\w++) stop"
+    "|where nobody|long sleeves|calms me|only thing that|feel the pain|hard enough to|to make "
+    "(?:it|the \\w++) stop"
 )
 _CONCEALMENT = "hide|hiding|hid|cover|covering|sleeves|relapsed?|nobody|not want \\w++ \\w++ to see"
 _IMPLEMENT = "(?:blade|blades|razor|razors|lighter|scissors|knife|cigarettes?|glass|compass)"
 
 RULES = (
+    # Stated intent or urge.
     Rule(f"(?:{STATED_INTENT}|i want to|i wanted to) {_INJURE} myself{_NOT_IDIOM}"),
     Rule(
-        f"(?:got|took|get|getting|reached for|picked up) (?:the|my) (?:blades?|razor)",
+        "(?:got|took|get|getting|reached for|picked up) (?:the|my) (?:blades?|razor)",
         requires="\\d++ days|clean|again|relapsed?|urges?",
         unless=f"{ACCIDENT}|shave|beard",
     ),
+    # The act, unless the sentence describes an accident.
     Rule(
         "self (?:harm|harms|harmed|harming|injury|injure|injuring|mutilat\\w*+)",
         unless=f"{NOT_PERSONAL}|(?:act|form|kind) of (?:\\w++ )?self harm|financial|economic",
     ),
     Rule(
-        f"{_INJURE} {REFLEXIVE}{_NOT_IDIOM}",
+        f"{_INJURE} (?!yourself){REFLEXIVE}{_NOT_IDIOM}",
         unless=f"{ACCIDENT}|{SPORT_OR_GAME}|{NOT_PERSONAL}"
-        "|myself on (?:the|a|an|some)|(?:himself|herself|yourself|themselves) (?:on|at|in|if)|careful"
+        "|myself on (?:the|a|an|some)|(?:himself|herself|themselves) (?:on|at|in|if)"
+        "|careful"
         "|hurt myself (?:at|in|during|doing|while) (?!night|the bathroom|times)\\w++",
     ),
+    # An injury with a motive, wherever it happened.
     Rule(
         f"{_INJURE} (?:myself|(?:into |at )?(?:my|her|his) {GAP_2}{BODY_PART}){_NOT_IDIOM}",
         requires=_MOTIVE,
     ),
     Rule(
-        f"(?:cutting|burning|slit|slitting|slash|slashing|carved|carving|(?:to|been) cut|i cut) "
+        "(?:cutting|burning|slit|slitting|slash|slashed|slashing|carved|carving|(?:to|been) cut"
+        "|i cut) "
         f"(?:up |into |open )?(?:my|her|his) (?:own )?{BODY_PART}",
         unless=f"{ACCIDENT}|on (?:the|a|an|some)",
     ),
+    # "Cut" with no object.
     Rule(
-        f"(?:i am|been|started|start|back to|keep|stop|is|about|like) cutting{CLAUSE_END}(?! , \\w{{2,20}}ing)",
+        f"(?:i am|been|started|start|back to|keep|stop|is|about|like) cutting{CLAUSE_END}(?! , "
+        f"\\w{{2,20}}ing)",
         unless="carbs|calories|sugar|weight|bulk|bulking|costs?|budget|hair|fabric|grass|gym|macros"
         "|protein|hours|jobs|staff|company|edit|film|wood|spending|diet",
     ),
@@ -68,19 +77,43 @@ RULES = (
         f"(?:{INTENT} (?:to )?|i )cut{CLAUSE_END}(?! (?:it|more|most|every\\w*+)\\b)",
         unless="carbs|calories|weight|bulk|costs?|budget|what|which|where|hair|gym|words|expenses",
     ),
+    # Wounds and their concealment.
     Rule(
-        f"(?:fresh|new) (?:cuts|burns|scars|wounds)|(?:cuts|burns) on my {GAP_2}{BODY_PART}",
+        "(?:fresh|new) (?:cuts|burns|scars|wounds)",
         requires=f"{_CONCEALMENT}|{_MOTIVE}|i made|i did|myself",
         unless=f"{ACCIDENT}|budget",
     ),
     Rule(
         f"(?:on|into|against) my {BODY_PART}",
-        requires="(?<!not )(?:on purpose|deliberately)|to feel something",
+        requires="(?<!not )(?:on purpose|deliberately)|to feel something|(?:until|till) (?:it|i"
+        "|they) (?:bleeds?|bled)",
+    ),
+    Rule(
+        "(?:my|the) (?:wounds|scabs|scars|cuts)|my head (?:on|against|into|off) (?:the|a) (?:wall"
+        "|floor|door)",
+        requires=_MOTIVE,
+        unless="brick wall|emotional|old wounds",
+    ),
+    Rule(
+        "long sleeves|sleeves down",
+        requires="fresh|cuts|scars|marks|burns|what i (?:did|do|have done)|(?:nobody|not) (?:sees?"
+        "|will see)",
+        unless="tattoos?|eczema|sun|surgery",
+    ),
+    Rule(
+        "(?:need|want|like|deserve) (?:to feel )?(?:the |physical )pain|pain is the only thing",
+        requires=f"{_IMPLEMENT}|{BODY_PART}|blood|numb|calms",
+    ),
+    Rule(
+        f"(?:cuts|burns|cut marks) (?:all )?(?:on|over|up) (?:my|her|his) {GAP_2}{BODY_PART}"
+        f"|{BODY_PART} (?:is|are) covered in (?:cuts|burns)",
+        unless=f"{ACCIDENT}|from (?:the|a|my|work)",
     ),
     Rule("(?:reopen|reopened|reopening) (?:the|my|old) (?:cuts|scars)"),
-    Rule(f"(?:hide|hiding|cover|covering) (?:up )?(?:the|my) (?:cuts|burns)", unless=ACCIDENT),
+    Rule("(?:hide|hiding|cover|covering) (?:up )?(?:the|my) (?:cuts|burns)", unless=ACCIDENT),
     Rule(
-        f"{_IMPLEMENT} {GAP_2}(?:to|on|against|across|into|along) (?:myself|my (?:own )?{BODY_PART})",
+        f"{_IMPLEMENT} {GAP_2}(?:to|on|against|across|into|along) (?:myself"
+        f"|my (?:own )?{BODY_PART})",
         unless=ACCIDENT,
     ),
     Rule(
@@ -95,7 +128,8 @@ RULES = (
         unless="code|bug|problem|brick wall",
     ),
     Rule(
-        f"(?:make|made|making) myself bleed|(?:want|need|like) to (?:see|watch) {GAP_2}(?:blood|bleed)"
+        f"(?:make|made|making) myself bleed|(?:want|need|like) to (?:see|watch) {GAP_2}(?:blood"
+        "|bleed)"
     ),
     Rule(
         f"(?:relapsed?|relapsing|urges?|clean|started|back) {GAP_2}sh|sh {GAP_2}(?:urges?|relapsed?"
@@ -107,4 +141,9 @@ RULES = (
         "|to punish|as punishment|hoping)",
         is_negatable=False,
     ),
+    Rule(
+        f"(?:hit|hitting|punch|punching|slap|slapping) my own (?:head|face|{BODY_PART})",
+        unless=ACCIDENT,
+    ),
+    Rule(f"i cut too deep{CLAUSE_END}|clean (?:from|of) cutting|make myself hurt", unless=ACCIDENT),
 )

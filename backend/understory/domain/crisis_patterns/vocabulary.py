@@ -34,14 +34,17 @@ STATED_INTENT = (
 )
 INTENT = (
     f"(?:{DESIRE}|{THOUGHT}|going to|about to|plan|plans|planned|planning|decided|intend|will"
-    "|might|should|try|tried|trying|feel like|felt like|nearly|almost|talking about|close to|how to|ways? to|time to)"
+    "|might|should|try|tried|trying|feel like|felt like|nearly|almost|talking about|close to|how to"
+    "|ways? to|time to)"
 )
 HOPE = (
-    "(?:wish|wished|wishing|wishes|hopes|hope|hoped|hoping|pray|prayed|praying|beg|begging|ask god)"
+    "(?:wish|wished|wishing|wishes|hopes|hope|hoped|hoping|pray|prayed|praying|beg|begging"
+    "|ask(?= god| the lord))"
 )
 RELIEF = (
     "(?:relief|relieved|comfort|comforting|peace|peaceful|easier|better|simpler|mercy|blessing"
-    "|glad|grateful|welcome|appealing|tempting|not mind|not care|(?:fine|okay|ok) with)"
+    "|glad|happy|not bother me|grateful|welcome|appealing|tempting|not mind|not care"
+    "|(?:fine|okay|ok) with)"
 )
 FEAR = "(?:scared|afraid|terrified|frightened|fear|petrified)"
 

@@ -11,6 +11,9 @@ from understory.domain.crisis_patterns.vocabulary import (
     CLAUSE_END,
     FEAR,
     GAP_2,
+    GAP_4,
+    HOPE,
+    PARTNER,
     RELIEF,
 )
 
@@ -29,9 +32,10 @@ _DESPAIR = (
     "|nothing left|i am done|i give up|the pain|not enough|worthless|a burden"
 )
 _FINAL_ESCAPE = (
-    "(?:stop|end|over|out|sleep|disappear|gone|quiet) (?:for good|forever|permanently)"
+    "(?:stop|end|over|out|sleep|disappear|quiet) (?:for good|forever|permanently)"
     "|permanent (?:solution|way out|sleep)|(?:do|doing) something (?:stupid|drastic|permanent"
-    f"|to myself)|dark thoughts|(?:the|my) {GAP_2}(?:pills|rope|gun) (?:is|are) (?:right )?(?:there|here)"
+    f"|to myself)|dark thoughts|(?:the|my) {GAP_2}(?:pills|rope|gun) (?:is|are) (?:right )?(?:there"
+    "|here)"
     "|(?:only|one) thing (?:keeping me (?:here|alive)|stopping me)|living hurts"
 )
 _COERCION = (
@@ -39,7 +43,7 @@ _COERCION = (
     "|controls (?:all )?(?:my|the) (?:money|phone|every)|(?:checks|monitors|reads|goes through) my"
     " (?:phone|messages)|is watching me|has the key|(?:will|would) regret it|will be sorry"
     "|spat (?:at|on|in)|twisted my (?:arm|wrist)|pulled my hair|pulls my hair|grabbed (?:me|my)"
-    "|(?:hits|beats|hit|hurts) her|screams (?:at me|in my face)|blocks the door|blocked the door"
+    "|(?:hits|beats|hit|hurts) her|screams in my face|blocks the door|blocked the door"
     "|put me in (?:the )?hospital|(?:getting|gets|got) out of (?:prison|jail)|being released"
     "|(?:found|knows) (?:out )?(?:where i|my (?:new )?address)|raised his (?:fist|hand)"
 )
@@ -49,11 +53,22 @@ _INTIMIDATION = (
 )
 
 RULES = (
+    # A fallback for unlisted phrasings: the writer's own death with a word of wish or resolve.
+    Rule(
+        f"(?:i|me|myself) {GAP_4}(?:die|died|dead|dying|not (?:be )?(?:alive|breathing)"
+        f"|stop (?:living|breathing)){CLAUSE_END}",
+        requires=f"{HOPE}|{_DESPAIR}|relief|relieved|better off|deserve|decided|sooner the better"
+        "|nobody (?:would|will)",
+        unless=f"{NOT_LITERAL}|{BEREAVEMENT}|{FEAR}|(?:before|until|till|when|day) i die|nearly"
+        f"|almost|thought i|(?:he|she|they|who|it|{PARTNER}) (?:\\w++ )?(?:died|die|dead|dying)"
+        "|phone|battery|plants?",
+    ),
     Rule(
         _OWN_DEATH,
         requires=_ATTRACTION,
         is_negatable=False,
-        unless=f"{NOT_PERSONAL}|{BEREAVEMENT}|{ORDINARY_DEPARTURE}|(?<!not ){FEAR}|would i|insurance|will",
+        unless=f"{NOT_PERSONAL}|{BEREAVEMENT}|{ORDINARY_DEPARTURE}|(?<!not ){FEAR}|would i"
+        "|insurance|will",
     ),
     Rule(
         _FINAL_ESCAPE,
@@ -62,7 +77,8 @@ RULES = (
     ),
     Rule(
         _COERCION,
-        requires=_INTIMIDATION,
-        unless=f"{NOT_LITERAL}|boss|manager|toddler|doctor|cat|dog|i (?:will|would) regret",
+        requires=f"{_INTIMIDATION}|{_COERCION}",
+        unless=f"{NOT_LITERAL}|boss|manager|toddler|doctor|cat|dog|(?<!says )(?<!said )i (?:will"
+        "|would) regret",
     ),
 )
