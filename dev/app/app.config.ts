@@ -2,10 +2,10 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import { baseConfig } from '../../frontend/app.config';
+import { createBaseConfig } from '../../frontend/app.config';
 
 const config: ExpoConfig = {
-  ...baseConfig,
+  ...createBaseConfig('../../frontend/assets'),
   platforms: ['ios', 'android', 'web'],
   web: { bundler: 'metro', output: 'single' },
 };

@@ -15,11 +15,11 @@ import { FakeDeviceAuthenticator } from '../fakes/FakeDeviceAuthenticator';
 import { FakeHaptics } from '../fakes/FakeHaptics';
 import { FakeLinkOpener } from '../fakes/FakeLinkOpener';
 import { FakePushService } from '../fakes/FakePushService';
+import './preview.css';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileSharing } from './browserFileSharing';
 import { browserSecureStorage } from './browserSecureStorage';
 import type { DevControls } from './globals';
-import { polyfillTextInputState } from './polyfillTextInputState';
 
 function installDevControls(): DevControls {
   const controls: DevControls = {
@@ -46,7 +46,6 @@ export function createBrowserServices(): Services {
     apiUrl: globalThis.understoryApiUrl ?? getDevApiUrl(location.hostname),
     sentryDsn: globalThis.understorySentryDsn ?? null,
   };
-  polyfillTextInputState();
 
   return {
     ...installDevControls(),

@@ -1,0 +1,4 @@
+/* A native multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

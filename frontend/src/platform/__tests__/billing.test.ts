@@ -1,0 +1,9 @@
+import { unavailableBilling } from '../billing';
+
+test('offers no plans', async () => {
+  expect(await unavailableBilling.getPlans()).toEqual([]);
+});
+
+test('rejects a purchase', async () => {
+  await expect(unavailableBilling.purchase('monthly')).rejects.toThrow('unavailable');
+});

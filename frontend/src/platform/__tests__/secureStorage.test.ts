@@ -1,0 +1,16 @@
+import { setItemAsync } from 'expo-secure-store';
+
+import { secureStorage } from '../secureStorage';
+
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this-device-only',
+  setItemAsync: jest.fn(),
+}));
+
+test('stores an item for this device only', async () => {
+  await secureStorage.setItem('session', 'token');
+
+  expect(setItemAsync).toHaveBeenCalledWith('session', 'token', {
+    keychainAccessible: 'this-device-only',
+  });
+});
