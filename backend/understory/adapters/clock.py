@@ -1,0 +1,14 @@
+"""Clock interface and its system adapter."""
+
+from datetime import UTC, datetime
+from typing import Protocol
+
+
+class Clock(Protocol):
+    def get_current_time(self) -> datetime:
+        """Return the current time in UTC."""
+
+
+class SystemClock:
+    def get_current_time(self) -> datetime:
+        return datetime.now(UTC)

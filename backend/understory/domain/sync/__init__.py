@@ -1,0 +1,1 @@
+"""The pure merge of a sync batch into stored rows."""

@@ -1,0 +1,46 @@
+"""The Celery application of the worker and the scheduler."""
+
+from typing import Any
+
+import structlog
+from celery import Celery, Task
+from flask import Flask
+
+from understory.adapters.job_queue import build_celery_config
+from understory.errors import AccountDeletedError
+from understory.settings import Settings
+
+logger = structlog.get_logger()
+
+TASK_MODULES: list[str] = []
+BEAT_SCHEDULE: dict[str, dict[str, object]] = {}
+
+
+def create_celery(app: Flask) -> Celery:
+    """Return a Celery application whose tasks run in an application context of app."""
+
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> None:  # noqa: ANN401
+            with app.app_context(), structlog.contextvars.bound_contextvars(task=self.name):
+                try:
+                    self.run(*args, **kwargs)
+                except AccountDeletedError:
+                    logger.info("job_skipped_for_deleted_account")
+
+    settings: Settings = app.extensions["settings"]
+    celery = Celery("understory", task_cls=AppContextTask, include=TASK_MODULES)
+    celery.conf.update(
+        build_celery_config(settings),
+        beat_schedule=BEAT_SCHEDULE,
+        # Every periodic task is idempotent, so the scheduler needs no state file.
+        beat_scheduler="celery.beat:Scheduler",
+        # Jobs wait on the model server, not the CPU.
+        worker_pool="threads",
+        worker_concurrency=settings.worker_concurrency,
+        worker_prefetch_multiplier=1,
+        worker_enable_remote_control=False,
+        worker_hijack_root_logger=False,
+        worker_redirect_stdouts=False,
+    )
+    celery.set_default()
+    return celery

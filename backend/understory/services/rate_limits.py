@@ -1,0 +1,27 @@
+"""Rate limits, counted in Redis under hashed keys."""
+
+from flask import Flask, current_app
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+from limits import parse_many
+
+from understory.errors import ApiError, ErrorCode
+from understory.services.keyed_hash import compute_keyed_hash
+from understory.settings import Settings
+
+
+def register_rate_limiter(app: Flask, settings: Settings) -> None:
+    app.extensions["rate_limiter"] = Limiter(
+        get_remote_address,
+        app=app,
+        storage_uri=settings.redis_url,
+        storage_options={"key_prefix": f"{settings.redis_key_prefix}limits"},
+    )
+
+
+def enforce_rate_limit(scope: str, limits: str, subject: str) -> None:
+    """Count one use of scope by subject; raise rate_limited above limits, as in "5 per hour"."""
+    limiter: Limiter = current_app.extensions["rate_limiter"]
+    subject_hash = compute_keyed_hash(scope, subject)
+    if not all(limiter.limiter.hit(limit, scope, subject_hash) for limit in parse_many(limits)):
+        raise ApiError(ErrorCode.RATE_LIMITED)
