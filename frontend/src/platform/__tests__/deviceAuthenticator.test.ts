@@ -49,7 +49,7 @@ test('enables the app switcher protection of the platform', async () => {
   await deviceAuthenticator.setAppSwitcherProtection(true);
 
   expect(
-    Platform.select({
+    Platform.select<unknown>({
       android: ScreenCapture.preventScreenCaptureAsync,
       ios: ScreenCapture.enableAppSwitcherProtectionAsync,
     }),
@@ -60,7 +60,7 @@ test('disables the app switcher protection of the platform', async () => {
   await deviceAuthenticator.setAppSwitcherProtection(false);
 
   expect(
-    Platform.select({
+    Platform.select<unknown>({
       android: ScreenCapture.allowScreenCaptureAsync,
       ios: ScreenCapture.disableAppSwitcherProtectionAsync,
     }),
