@@ -20,6 +20,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',
+    // A document loaded while offline has no address, and needs this to reach the loopback API.
+    permissions: ['local-network-access'],
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),

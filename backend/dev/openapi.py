@@ -1,14 +1,12 @@
-"""Writes openapi.json: python -m dev.openapi."""
+"""Prints the OpenAPI document; `npm run generate:api` writes it to openapi.json."""
 
 import json
-from pathlib import Path
+import sys
 
 from flask import Flask
 
 from understory.routes import BLUEPRINTS
 from understory.routes.api import api
-
-OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 
 
 def render_openapi_document() -> str:
@@ -20,4 +18,4 @@ def render_openapi_document() -> str:
 
 
 if __name__ == "__main__":
-    OPENAPI_PATH.write_text(render_openapi_document(), encoding="utf-8")
+    sys.stdout.write(render_openapi_document())

@@ -71,10 +71,12 @@ export const test = base.extend<Fixtures & { resetControls: undefined }>({
     }
   },
 
-  createAccount: async ({ clock, timezoneId = DEFAULT_TIMEZONE }, use) => {
+  createAccount: async ({ clock, timezoneId }, use) => {
     await use(
       async (profile) =>
-        new Account(await seedAccount(profile, timezoneId), () => clock.getCurrentTime()),
+        new Account(await seedAccount(profile, timezoneId ?? DEFAULT_TIMEZONE), () =>
+          clock.getCurrentTime(),
+        ),
     );
   },
 
