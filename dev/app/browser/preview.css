@@ -2,3 +2,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* A native clipping view never scrolls; a browser scrolls it to an input that takes focus. */
+[aria-modal] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}

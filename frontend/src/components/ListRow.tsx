@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, SPACING } from '../design/tokens';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
+import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -46,24 +47,22 @@ export function ListRow({
   const content = (
     <>
       {icon && <RowIcon icon={icon} color={isDestructive ? 'error' : 'accent'} />}
-      <Stack gap="none" isFlexible>
-        <Text
-          variant={isProminent ? 'label' : 'body'}
-          color={isDisabled ? 'textMuted' : enabledTitleColor}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textMuted">
-            {subtitle}
+      <Row gap="xs" isFlexible isWrapping>
+        <Stack gap="none" style={styles.labels}>
+          <Text
+            variant={isProminent ? 'label' : 'body'}
+            color={isDisabled ? 'textMuted' : enabledTitleColor}
+          >
+            {title}
           </Text>
-        ) : null}
-      </Stack>
-      {value ? (
-        <Text color="textMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+          {subtitle ? (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        {value ? <Text color="textMuted">{value}</Text> : null}
+      </Row>
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} color="textMuted" />}
     </>
@@ -88,6 +87,8 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
+  // The value wraps below the labels when they would get less than flexBasis.
+  labels: { flexGrow: 1, flexBasis: 120 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -95,5 +96,4 @@ const styles = StyleSheet.create({
     minHeight: CONTROL_HEIGHT,
     paddingVertical: SPACING.md,
   },
-  value: { maxWidth: '50%' },
 });

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -33,21 +33,32 @@ export function Overlay({
     opacity.set(withTiming(isClosing ? 0 : 1, { duration: DURATION_MS.entrance }));
   }, [opacity, isClosing]);
 
+  useEffect(() => {
+    // Unlike Modal, FullWindowOverlay leaves the focus in the input underneath it.
+    if (Platform.OS === 'ios') {
+      Keyboard.dismiss();
+    }
+  }, []);
+
   const content = (
     <ThemeScope name="base">
       <GestureHandlerRootView style={styles.fill}>
         <View
+          // Initial focus goes here rather than to the first, possibly destructive, button.
+          tabIndex={-1}
+          collapsable={false}
           aria-hidden={isClosing}
           onAccessibilityEscape={onRequestClose}
-          style={[styles.fill, isClosing && styles.inert]}
+          style={[styles.layer, isClosing && styles.inert]}
         >
-          <Animated.View
-            aria-hidden
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onRequestClose}
-            style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}
-          />
-          <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <Animated.View
+              aria-hidden
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={onRequestClose}
+              style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}
+            />
+
             <View style={styles.passThrough}>{children}</View>
           </KeyboardAvoidingView>
         </View>
@@ -76,6 +87,7 @@ export function Overlay({
 
 const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
+  layer: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   inert: { pointerEvents: 'none' },
   passThrough: { flex: 1, pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },

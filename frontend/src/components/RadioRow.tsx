@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { createStyles } from '../design/createStyles';
 import { RADIUS, SPACING } from '../design/tokens';
 import { CheckMark } from './CheckMark';
+import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -39,20 +40,24 @@ export function RadioRow({
       style={[styles.row, isCard && styles.card, isCard && isSelected && styles.selectedCard]}
     >
       <CheckMark isChecked={isSelected} />
-      <Stack gap="none" isFlexible>
-        <Text variant={isCard ? 'label' : 'body'}>{label}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="textMuted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Stack>
-      {value ? <Text variant="heading">{value}</Text> : null}
+      <Row gap="xs" isFlexible isWrapping>
+        <Stack gap="none" style={styles.labels}>
+          <Text variant={isCard ? 'label' : 'body'}>{label}</Text>
+          {subtitle ? (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        {value ? <Text variant="heading">{value}</Text> : null}
+      </Row>
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  // The value wraps below the labels when they would get less than flexBasis.
+  labels: { flexGrow: 1, flexBasis: 120 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
   card: {
     paddingHorizontal: SPACING.lg,

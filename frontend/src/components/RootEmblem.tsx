@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Path, Rect, Svg } from 'react-native-svg';
+import { Circle, Path, Svg } from 'react-native-svg';
 
 import { HeroTheme } from '../design/ThemeScope';
 import { RADIUS } from '../design/tokens';
@@ -16,7 +16,7 @@ export function RootEmblem({ size }: { size: number }): ReactElement {
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
       <Svg width={size} height={size} viewBox="-150 -146 300 300">
-        <Rect x={-150} y={-146} width={300} height={300} fill={isDark ? colors.hero : colors.sky} />
+        <Circle cy={4} r={150} fill={isDark ? colors.hero : colors.sky} />
         <Path d="M-150 18Q0 -20 150 18V154H-150Z" fill={isDark ? colors.surface : colors.hero} />
         <HeroTheme>
           {ROOTS.map((root) => (

@@ -9,7 +9,7 @@ import { RootShape } from './illustration/RootShape';
 import { RootTipIcon } from './illustration/RootTipIcon';
 import { SproutShape } from './illustration/SproutShape';
 
-const DIMMED_OPACITY = 0.5;
+const DIMMED_OPACITY = 0.55;
 
 export interface RootIllustrationProps {
   width: number;

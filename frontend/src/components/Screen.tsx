@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { StatusBar } from 'expo-status-bar';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -55,7 +55,7 @@ export function Screen(props: ScreenProps): ReactElement {
   } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const tabBarHeight = useContext(TabBarLayoutContext)?.height;
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const Body = isScrollable ? ScrollingScreenBody : FixedScreenBody;
 
@@ -85,7 +85,7 @@ export function Screen(props: ScreenProps): ReactElement {
               </ThemeScope>
             </View>
           ) : null}
-          {hero}
+          {hero ? <View style={styles.hero}>{hero}</View> : null}
           {banner || title ? (
             <Stack style={styles.padded}>
               {banner}
@@ -108,5 +108,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   growing: { flexGrow: 1 },
   padded: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.md },
+  hero: { marginBottom: SPACING.sm },
   heroHeader: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1 },
 });

@@ -66,7 +66,7 @@ export function ScrollingScreenBody({
           <ScreenFooter
             backgroundColor={backgroundColor}
             bottomInset={bottomInset}
-            hasDivider={contentHeight > viewportHeight + 1}
+            hasDivider={contentHeight > viewportHeight + SPACING.lg}
           >
             {footer}
           </ScreenFooter>

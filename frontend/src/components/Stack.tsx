@@ -21,7 +21,16 @@ export function Stack({
 }: StackProps): ReactElement {
   const layoutStyle = { gap: SPACING[gap], alignItems: align, justifyContent: justify };
 
-  return <View style={[layoutStyle, isFlexible && styles.flexible, style]} {...viewProps} />;
+  return (
+    <View
+      style={[styles.stack, layoutStyle, isFlexible && styles.flexible, style]}
+      {...viewProps}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ flexible: { flex: 1 } });
+const styles = StyleSheet.create({
+  // maxWidth makes the text of a stack wrap inside a wrapping row.
+  stack: { maxWidth: '100%' },
+  flexible: { flex: 1 },
+});

@@ -42,6 +42,7 @@ export function TextField({
     <Stack gap="sm">
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       <View
+        collapsable={false}
         style={[
           styles.frame,
           isReading && styles.readingFrame,
@@ -104,6 +105,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.field,
   },
   multilineInput: { minHeight: 96 },
-  readingInput: { minHeight: 180, paddingTop: SPACING.lg },
+  readingInput: { minHeight: 220, paddingTop: SPACING.lg },
   footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 }));

@@ -56,7 +56,7 @@ export const DARK_COLORS: Colors = {
   accent: '#E8935F',
   onAccent: '#191512',
   error: '#F2917F',
-  scrim: '#000000A3',
+  scrim: '#00000094',
   sky: '#120F0C',
   ...DARK_ROOT_COLORS,
 };

@@ -18,7 +18,7 @@ interface RootTipIconProps {
 
 export function RootTipIcon({ root, level, isFocus, unitSize }: RootTipIconProps): ReactElement {
   const { colors } = useTheme();
-  const size = (isFocus ? 32 : 28) * unitSize;
+  const size = (isFocus ? 34 : 30) * unitSize;
   const tip = ROOT_TIPS[root];
   const left = (CANVAS.width / 2 + tip.x * getLevelScale(level)) * unitSize - size / 2;
   const top = (CANVAS.heightAboveOrigin + tip.y * getLevelScale(level)) * unitSize - size / 2;
