@@ -15,7 +15,13 @@ const DEFAULT_VARIABLES = {
   MAIL_HTTP_PORT: '8025',
 };
 
-export type Environment = typeof DEFAULT_VARIABLES & NodeJS.ProcessEnv;
+interface OptionalVariables {
+  CHROMIUM_PATH?: string;
+  LLM_BASE_URL?: string;
+  PREVIEW_URL?: string;
+}
+
+export type Environment = typeof DEFAULT_VARIABLES & OptionalVariables & NodeJS.ProcessEnv;
 
 /** Returns the defaults, overridden by the non-empty values of `.env`, then by `process.env`. */
 export function readEnvironment(): Environment {

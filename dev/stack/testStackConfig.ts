@@ -33,7 +33,7 @@ export const testStackConfig = {
   apiUrl: `http://127.0.0.1:${ports.api}`,
   controlsUrl: `http://127.0.0.1:${ports.model}/controls`,
   mailUrl: `http://127.0.0.1:${ports.mail}`,
-  previewUrl: process.env.PREVIEW_URL ?? `http://localhost:${ports.preview}`,
+  previewUrl: readEnvironment().PREVIEW_URL ?? `http://localhost:${ports.preview}`,
   outputDirectory: path.join(OUTPUT_DIRECTORY, `stack-${stackIndex}`),
 };
 
