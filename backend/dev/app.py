@@ -4,11 +4,11 @@ from flask import Flask
 
 from dev.clock import AdjustableClock
 from dev.file_storage import LocalFileStorage
+from dev.purchases import SandboxPurchaseVerifier
 from dev.settings import LOCAL_DATA_DIRECTORY, load_settings
 from understory.adapters.email import SmtpEmailSender
 from understory.adapters.job_queue import CeleryJobQueue
 from understory.adapters.live_updates import SocketIoLiveUpdates
-from understory.adapters.purchases import RejectingPurchaseVerifier
 from understory.app import create_app
 from understory.production import create_language_model
 from understory.runtime import Adapters
@@ -24,6 +24,6 @@ def create_dev_app() -> Flask:
         job_queue=CeleryJobQueue(settings),
         language_model=create_language_model(settings),
         live_updates=SocketIoLiveUpdates(settings),
-        purchase_verifier=RejectingPurchaseVerifier(),
+        purchase_verifier=SandboxPurchaseVerifier(clock),
     )
     return create_app(settings, adapters)

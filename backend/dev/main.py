@@ -1,14 +1,20 @@
 """Development entry point: python -m dev.main <prepare | api | worker | scheduler | model>."""
 
+import os
+
 import click
 import flask_migrate
+from celery.signals import worker_shutting_down
 from redis import Redis, RedisError
 from sqlalchemy.exc import OperationalError
 from werkzeug.serving import make_server
 
 from dev.app import create_dev_app
+from dev.controls import create_controls
 from dev.database import create_database
+from dev.seeds.accounts import seed_test_accounts
 from dev.settings import DevSettings, load_settings
+from dev.stand_in_model.server import create_stand_in_app
 from understory.jobs.celery_app import create_celery
 from understory.settings import Settings
 from understory.structured_logging import configure_logging
@@ -21,7 +27,8 @@ def main() -> None:
 
 @main.command()
 @click.option("--reset", is_flag=True, help="Delete the database and the Redis keys first.")
-def prepare(*, reset: bool) -> None:
+@click.option("--seed", is_flag=True, help="Create the test accounts that do not exist.")
+def prepare(*, reset: bool, seed: bool) -> None:
     """Create and migrate the database."""
     settings = load_settings()
     _prepare_redis(settings, should_reset=reset)
@@ -31,6 +38,8 @@ def prepare(*, reset: bool) -> None:
         raise click.ClickException("PostgreSQL is not reachable; check DATABASE_URL.") from error
     with create_dev_app().app_context():
         flask_migrate.upgrade()
+        if seed:
+            seed_test_accounts()
 
 
 @main.command()
@@ -44,6 +53,8 @@ def api() -> None:
 @main.command()
 def worker() -> None:
     """Run the jobs."""
+    # Exit without waiting for slow model calls; the scheduler enqueues unfinished jobs again.
+    worker_shutting_down.connect(lambda **_: os._exit(0), weak=False)
     create_celery(create_dev_app()).worker_main(["--quiet", "worker"])
 
 
@@ -51,6 +62,18 @@ def worker() -> None:
 def scheduler() -> None:
     """Enqueue the periodic jobs."""
     create_celery(create_dev_app()).start(["--quiet", "beat"])
+
+
+@main.command()
+def model() -> None:
+    """Serve the stand-in model and the development controls on loopback."""
+    port = DevSettings().model_port
+    app = create_stand_in_app()
+    app.register_blueprint(create_controls(create_dev_app()))
+    print(
+        f"Stand-in model (fixed templates, not an AI) on http://127.0.0.1:{port}", flush=True
+    )
+    make_server("127.0.0.1", port, app, threaded=True).serve_forever()
 
 
 def _prepare_redis(settings: Settings, *, should_reset: bool) -> None:

@@ -64,6 +64,7 @@ class Settings(BaseSettings):
     llm_api_key: SecretStr
     llm_provider_name: str
     llm_timeout_seconds: float = Field(default=60, gt=0)
+    llm_retry_delay_seconds: float = Field(default=1, ge=0, le=5)
     worker_concurrency: int = Field(default=64, ge=1)
 
     request_code_address_limit: RateLimit = "5 per 15 minutes;20 per day"

@@ -4,6 +4,7 @@ from typing import Any
 
 import structlog
 from celery import Celery, Task
+from celery.schedules import crontab
 from flask import Flask
 
 from understory.adapters.job_queue import build_celery_config
@@ -12,8 +13,25 @@ from understory.settings import Settings
 
 logger = structlog.get_logger()
 
-TASK_MODULES: list[str] = []
-BEAT_SCHEDULE: dict[str, dict[str, object]] = {}
+TASK_MODULES: list[str] = [
+    "understory.jobs.model_jobs",
+    "understory.jobs.retention",
+    "understory.jobs.subscribers",
+]
+BEAT_SCHEDULE: dict[str, dict[str, object]] = {
+    "recover_stale_jobs": {"task": "model_jobs.recover_stale_jobs", "schedule": 15},
+    "schedule_letters": {"task": "subscribers.schedule_letters", "schedule": crontab(minute=0)},
+    "publish_expired_subscriptions": {
+        "task": "subscribers.publish_expired_subscriptions",
+        "schedule": crontab(),
+    },
+    "purge_exports": {"task": "retention.purge_exports", "schedule": crontab(minute="*/10")},
+    "purge_sign_in_codes": {"task": "retention.purge_sign_in_codes", "schedule": crontab(minute=5)},
+    "purge_deleted_account_tokens": {
+        "task": "retention.purge_deleted_account_tokens",
+        "schedule": crontab(minute=5),
+    },
+}
 
 
 def create_celery(app: Flask) -> Celery:
@@ -28,7 +46,7 @@ def create_celery(app: Flask) -> Celery:
                     logger.info("job_skipped_for_deleted_account")
 
     settings: Settings = app.extensions["settings"]
-    celery = Celery("understory", task_cls=AppContextTask, include=TASK_MODULES)
+    celery: Celery = Celery("understory", task_cls=AppContextTask, include=TASK_MODULES)
     celery.conf.update(
         build_celery_config(settings),
         beat_schedule=BEAT_SCHEDULE,

@@ -74,7 +74,7 @@ def lock_user(user_id: str) -> Iterator[UserTransaction]:
     """Lock the user's row; on exit commit, then notify devices and enqueue jobs.
 
     An exception rolls everything back. Raises AccountDeletedError if the user does not exist.
-    The block must not contain a network call or another lock_user.
+    The block must not contain a slow call (model, SMTP, storage) or another lock_user.
     """
     db.session.expire_all()  # Anything loaded before the lock may be stale.
     try:

@@ -1,0 +1,1 @@
+"""A deterministic stand-in for a chat-completions server."""

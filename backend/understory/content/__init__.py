@@ -1,0 +1,1 @@
+"""Assessment questions, the task library and prompt templates."""

@@ -1,0 +1,1 @@
+"""The life cycle that every model call shares: submit, claim, call, then store or fail."""
