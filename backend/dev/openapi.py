@@ -1,7 +1,6 @@
-"""Prints the OpenAPI document; `npm run generate:api` writes it to openapi.json."""
+"""Prints the OpenAPI document: python -m dev.openapi > openapi.json."""
 
 import json
-import sys
 
 from flask import Flask
 
@@ -14,8 +13,8 @@ def render_openapi_document() -> str:
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     with app.app_context():
-        return json.dumps(api.spec, indent=2, sort_keys=True) + "\n"
+        return json.dumps(api.spec, indent=2, sort_keys=True)
 
 
 if __name__ == "__main__":
-    sys.stdout.write(render_openapi_document())
+    print(render_openapi_document())

@@ -7,10 +7,12 @@ from flask_cors import CORS
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from understory import commands
 from understory.models import db
 from understory.models.encryption import create_cipher
 from understory.routes import BLUEPRINTS
 from understory.routes.error_handlers import register_error_handlers
+from understory.routes.live_updates import register_live_updates
 from understory.routes.request_logging import register_request_logging
 from understory.runtime import Adapters
 from understory.services.rate_limits import register_rate_limiter
@@ -30,8 +32,9 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     register_error_handlers(app)
     register_rate_limiter(app, settings)
     CORS(app, origins=settings.cors_origins, expose_headers=["X-Request-Id"], max_age=3600)
-    for blueprint in BLUEPRINTS:
+    for blueprint in (*BLUEPRINTS, commands.blueprint):
         app.register_blueprint(blueprint)
+    register_live_updates(app, settings)
 
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]

@@ -35,7 +35,7 @@ def _validate_input(model: type[BaseModel], value: object) -> BaseModel:
 class ApiPlugin(FlaskPlugin):
     """Validates the JSON body of every method, DELETE included, and never buffers a response."""
 
-    def request_validation(self, request: flask.Request, query: Any, json: Any, *_: Any) -> None:  # type: ignore[override]  # noqa: ANN401
+    def request_validation(self, request: flask.Request, query: Any, json: Any, *_: Any) -> None:  # noqa: ANN401
         request.context = Context(  # type: ignore[attr-defined]
             _validate_input(query, request.args.to_dict()) if query else None,
             _validate_input(json, _read_json_body(request)) if json else None,
@@ -44,7 +44,7 @@ class ApiPlugin(FlaskPlugin):
             None,
         )
 
-    def validate_response(self, resp: Any, *_: Any) -> tuple[flask.Response, None]:  # type: ignore[override]  # noqa: ANN401
+    def validate_response(self, resp: Any, *_: Any) -> tuple[flask.Response, None]:  # noqa: ANN401
         """Serialize the response model, which was validated when it was constructed."""
         body, status = resp if isinstance(resp, tuple) else (resp, 200)
         if isinstance(body, BaseModel):

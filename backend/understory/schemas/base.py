@@ -1,7 +1,7 @@
 """Base models and scalar types of the wire format."""
 
 from datetime import date, datetime
-from typing import Annotated, Any
+from typing import Annotated
 
 from pydantic import (
     AfterValidator,
@@ -22,18 +22,8 @@ from understory.domain.text import measure_text, sanitize_text, trim_text
 UUID_PATTERN = r"[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}"
 
 
-def _remove_schema_defaults(schema: dict[str, Any]) -> None:
-    # openapi-typescript makes a property that has a default required.
-    for property_schema in schema["properties"].values():
-        property_schema.pop("default", None)
-
-
 class RequestModel(BaseModel):
-    model_config = ConfigDict(
-        alias_generator=to_camel,
-        hide_input_in_errors=True,
-        json_schema_extra=_remove_schema_defaults,
-    )
+    model_config = ConfigDict(alias_generator=to_camel, hide_input_in_errors=True)
 
 
 class ResponseModel(BaseModel):

@@ -5,7 +5,6 @@ from datetime import datetime
 from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import inspect
 
 from understory.domain.entitlement import get_subscription_status, is_task_locked
 from understory.domain.enums import Entity
@@ -74,4 +73,4 @@ def _build_row(entity: Entity, row_id: str, version: int, fields: Mapping[str, A
 
 
 def _get_column_values(instance: SyncedRow | User) -> dict[str, Any]:
-    return {name: getattr(instance, name) for name in inspect(type(instance)).columns.keys()}  # noqa: SIM118
+    return {column.name: getattr(instance, column.name) for column in instance.__table__.columns}

@@ -77,7 +77,8 @@ def _find_page_end(connection: Connection, tables: list[Table], page: dict[str, 
     ]
     versions = union_all(*first_versions).subquery()
     query = select(versions.c.version).order_by(versions.c.version).offset(PAGE_SIZE - 1).limit(1)
-    return connection.scalar(query, page)
+    page_end: int | None = connection.scalar(query, page)
+    return page_end
 
 
 def _load_rows(
