@@ -9,7 +9,6 @@ import { requireFreePort, requireServerPackages, requireServices } from './stack
 
 const PORT_VARIABLES = ['API_PORT', 'MODEL_PORT', 'SMTP_PORT', 'MAIL_HTTP_PORT'] as const;
 const SERVER_PROCESS_NAMES = ['api', 'worker', 'scheduler', 'model'];
-const KILL_TIMEOUT_MS = 5000;
 
 async function checkPrerequisites(environment: Environment): Promise<void> {
   requireServerPackages();
@@ -53,7 +52,6 @@ async function runProcesses(environment: Environment): Promise<boolean> {
     prefix: 'name',
     prefixColors: 'auto',
     killOthersOn: ['success', 'failure'],
-    killTimeout: KILL_TIMEOUT_MS,
     successCondition: 'first',
   });
   return result.then(
