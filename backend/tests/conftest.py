@@ -54,6 +54,7 @@ def base_settings():
         | {
             "database_url": database_url.render_as_string(hide_password=False),
             "redis_url": os.environ.get("REDIS_URL") or "redis://localhost:6379/0",
+            "redis_key_prefix": REDIS_KEY_PREFIX,
             "secret_key": "test-secret-key-000000000000000000000",
             "encryption_keys": "dGVzdC1vbmx5LWVuY3J5cHRpb24ta2V5LTAwMDAwMDA=",
             "cors_origins": "https://app.example.com",

@@ -49,9 +49,9 @@ class UserTransaction:
 
     def delete_row(self, row: SyncedRow) -> None:
         """Remove row and leave a tombstone; its id cannot be used again."""
-        db.session.delete(row)
-        self._changed_rows.pop(row, None)
         self.save_row(Tombstone(entity=row.entity, id=row.id))
+        self._changed_rows.pop(row, None)
+        db.session.delete(row)
 
     def enqueue_after_commit(self, task_name: str, *arguments: str) -> None:
         self.pending_jobs.append((task_name, arguments))
