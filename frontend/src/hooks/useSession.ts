@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+
+import type { SessionState } from '../store/sessionStore';
+import { useRuntime } from './useRuntime';
+
+export function useSessionState(): SessionState {
+  return useStore(useRuntime().session.store);
+}
