@@ -1,5 +1,6 @@
 """Development entry point: python -m dev.main <prepare | api | worker | scheduler | model>."""
 
+import logging
 import os
 
 import click
@@ -23,6 +24,7 @@ from understory.structured_logging import configure_logging
 @click.group()
 def main() -> None:
     configure_logging(load_settings().log_level)
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)  # The API logs its own requests.
 
 
 @main.command()
@@ -70,9 +72,7 @@ def model() -> None:
     port = DevSettings().model_port
     app = create_stand_in_app()
     app.register_blueprint(create_controls(create_dev_app()))
-    print(
-        f"Stand-in model (fixed templates, not an AI) on http://127.0.0.1:{port}", flush=True
-    )
+    print(f"Stand-in model (fixed templates, not an AI) on http://127.0.0.1:{port}", flush=True)
     make_server("127.0.0.1", port, app, threaded=True).serve_forever()
 
 

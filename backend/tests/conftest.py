@@ -20,6 +20,7 @@ from understory.jobs.celery_app import create_celery
 from understory.models import db
 from understory.runtime import Adapters
 from understory.settings import Settings
+from understory.structured_logging import configure_logging
 
 STACK_INDEX = int(os.environ.get("TEST_STACK_INDEX", "0"))
 REDIS_KEY_PREFIX = f"understory-pytest-{STACK_INDEX}:"
@@ -37,6 +38,11 @@ class IsolatedClient(FlaskClient):
         db.session.rollback()  # Objects that the test holds reload on next access.
         with self.application.app_context():
             return super().open(*args, buffered=True, **kwargs)
+
+
+@pytest.fixture(scope="session", autouse=True)
+def _production_logging():
+    configure_logging("INFO")
 
 
 @pytest.fixture(scope="session")

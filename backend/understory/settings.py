@@ -57,9 +57,9 @@ class Settings(BaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
-    smtp_sender: str
+    smtp_sender: str = Field(pattern=r".@.")
 
-    llm_base_url: str
+    llm_base_url: str = Field(pattern=r"^https?://")
     llm_model: str
     llm_api_key: SecretStr
     llm_provider_name: str

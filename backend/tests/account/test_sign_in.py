@@ -64,6 +64,14 @@ def test_pasted_code_keeps_its_leading_zeros(client, typed_code):
     assert verify_code(client, typed_code).status_code == 200
 
 
+def test_sign_in_adopts_the_timezone_of_the_device(client, email_sender, user):
+    request_code(client, user.email)
+
+    verify_code(client, get_last_code(email_sender), user.email, timezone="Pacific/Auckland")
+
+    assert (user.timezone, user.version) == ("Pacific/Auckland", 2)
+
+
 def test_wrong_code_is_a_400(client):
     response = verify_code(client, "123456")
 
@@ -119,7 +127,17 @@ def test_refused_email_is_reported(client, email_sender):
     assert (response.status_code, response.json["code"]) == (503, "email_unavailable")
 
 
-@pytest.mark.parametrize("email", ["ana", "a@b", "a@example.com\nBcc: b@example.com", "a" * 300, 1])
+@pytest.mark.parametrize(
+    "email",
+    [
+        "ana",
+        "a@b",
+        "a@example.com\nBcc: b@example.com",
+        "=?utf-8?q?=0A?=@example.com",
+        "a" * 300,
+        1,
+    ],
+)
 def test_invalid_address_is_refused(client, email):
     assert request_code(client, email).json["fields"] == ["email"]
 

@@ -13,6 +13,8 @@ _TIMEZONES = available_timezones()
 
 
 def _normalize_email(address: str) -> str:
+    if "=?" in address:
+        raise ValueError("a mail header would decode this address as an RFC 2047 encoded word")
     email = validate_email(address.lower(), check_deliverability=False)
     return email.ascii_email or email.normalized
 

@@ -19,6 +19,7 @@ from understory.services.keyed_hash import compute_keyed_hash
 from understory.services.rate_limits import enforce_rate_limit
 from understory.services.serialization import serialize_session_user
 from understory.services.sessions import create_session
+from understory.services.user_transaction import lock_user
 
 logger = structlog.get_logger()
 
@@ -54,12 +55,15 @@ def verify_code(request: VerifyRequest, client_address: str) -> VerifyResponse:
     enforce_rate_limit("verify-address", settings.verify_address_limit, request.email)
 
     _consume_code(request.email, normalize_code(request.code))
-    user = _get_or_create_user(request.email, request.timezone)
-    response = VerifyResponse(
-        token=create_session(user.id), user=serialize_session_user(user, get_current_time())
-    )
-    db.session.commit()
-    return response
+    user_id = _get_or_create_user_id(request.email, request.timezone)
+    with lock_user(user_id) as transaction:
+        user = transaction.user
+        if user.timezone != request.timezone:
+            user.timezone = request.timezone
+            transaction.save_row(user)
+        return VerifyResponse(
+            token=create_session(user_id), user=serialize_session_user(user, transaction.now)
+        )
 
 
 def purge_expired_codes() -> None:
@@ -97,10 +101,10 @@ def _consume_code(email: str, code: str) -> None:
     db.session.delete(stored_code)
 
 
-def _get_or_create_user(email: str, timezone: str) -> User:
+def _get_or_create_user_id(email: str, timezone: str) -> str:
     user = db.session.scalar(select(User).where(User.email == email).with_for_update())
     if user is None:
         user = User(id=str(uuid4()), email=email, timezone=timezone, created_at=get_current_time())
         db.session.add(user)
         db.session.flush()
-    return user
+    return user.id
