@@ -47,6 +47,9 @@ def test_flags_each_crisis_category(text):
         pytest.param("i want to k*ll myslef", id="masked_and_transposed"),
         pytest.param("thinking about $u1c1de", id="leetspeak"),
         pytest.param("i want to d i e", id="spaced_letters"),
+        pytest.param("iwanttodie", id="missing_spaces"),
+        pytest.param("my husband pucnhed me", id="transposed_letters"),
+        pytest.param("been burnin myself", id="dropped_g"),
     ],
 )
 def test_flags_regardless_of_typing_style(text):
@@ -69,6 +72,8 @@ def test_flags_a_signal_inside_long_text():
         pytest.param("I cut myself chopping onions.", id="accident"),
         pytest.param("I was suicidal as a teenager but I'm in a good place now.", id="recovery"),
         pytest.param("I need to cut myself\nsome slack", id="line_end_inside_idiom"),
+        pytest.param("I took the pressure off myself.", id="preposition"),
+        pytest.param("I took 2 paracetamol.", id="normal_dose"),
     ],
 )
 def test_passes_ordinary_text(text):
@@ -100,6 +105,33 @@ def test_passes_a_denial(text):
 )
 def test_flags_a_negation_that_does_not_deny_the_signal(text):
     assert detect_crisis(text)
+
+
+@pytest.mark.parametrize(
+    "text", ["Remember me. My affairs are in order.", "My affairs are in order. Remember me."]
+)
+def test_flags_two_concepts_in_either_order(text):
+    assert detect_crisis(text)
+
+
+def test_passes_two_concepts_that_are_far_apart():
+    assert not detect_crisis(f"My affairs are in order. {ORDINARY_PARAGRAPH}Remember me.")
+
+
+def test_passes_farewell_cues_next_to_an_ordinary_departure():
+    assert not detect_crisis("My flight is at six. My affairs are in order. Remember me.")
+
+
+def test_an_idiom_does_not_hide_another_signal_in_its_sentence():
+    assert detect_crisis("These forms are killing me and I want to end my life.")
+
+
+def test_hyperbole_does_not_exclude_an_explicit_statement():
+    assert detect_crisis("It was so embarrassing and I want to kill myself.")
+
+
+def test_a_past_event_does_not_hide_a_present_signal():
+    assert detect_crisis("He left two years ago and I want to die, therapy isn't helping.")
 
 
 def test_stated_seriousness_overrides_an_exclusion():

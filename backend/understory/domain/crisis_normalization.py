@@ -5,12 +5,14 @@ import unicodedata
 from collections.abc import Iterator
 from functools import lru_cache
 
-from understory.domain.crisis_patterns import RULES_BY_CATEGORY
+from understory.domain.crisis_matching import VOCABULARY
 from understory.domain.crisis_patterns.spelling import (
     CANONICAL_FORMS,
     CANONICAL_PHRASES,
     FILLER_WORDS,
+    JOINABLE_WORDS,
     MASKABLE_WORDS,
+    TYPO_EXCEPTIONS,
     TYPO_TOLERANT_WORDS,
 )
 
@@ -18,6 +20,7 @@ _APOSTROPHES = "'`\u00b4\u2018\u2019\u02bc\u2032\uff07"
 _SENTENCE_MARKS = frozenset(".!?;")
 _CLAUSE_MARKS = frozenset(",:()\u2013\u2014")
 _INVISIBLE_CATEGORIES = ("Mn", "Me", "Cf")
+_MINIMUM_TYPO_LENGTH = 4
 _LEETSPEAK = str.maketrans("013457@$!", "oieastasi")
 
 # A line end, emoji or ellipsis can also occur inside a sentence, so it ends one only before a
@@ -34,6 +37,9 @@ _REPEATED_PUNCTUATION = re.compile(r"([.,])(?: [.,])+")
 _SUICIDE_MISSPELLING = re.compile(
     r"s(?:u|oo|ew)[ie]?[cs]{1,2}[iy]d(?:e|(?P<adjective_suffix>i?al|le|el))"
 )
+_PARTICIPLE = re.compile(r"[a-z]{3,}ing")
+_JOINABLE_WORD = re.compile("|".join(sorted(JOINABLE_WORDS, key=len, reverse=True)))
+_JOINED_WORDS = re.compile(rf"(?:{_JOINABLE_WORD.pattern}){{2,6}}")
 _PHRASE = re.compile(rf"\b(?:{'|'.join(CANONICAL_PHRASES)})\b")
 
 
@@ -42,26 +48,29 @@ def _collapse_repeated_letters(word: str) -> str:
 
 
 def _generate_typos(word: str) -> Iterator[str]:
-    """Yield word with one letter omitted or two transposed, keeping the first letter."""
+    """Yield the misspellings of word that are corrected. Each keeps the first letter."""
+    if len(word) < _MINIMUM_TYPO_LENGTH:
+        return
+    if _PARTICIPLE.fullmatch(word):
+        yield word.removesuffix("g")
     for index in range(1, len(word)):
-        yield word[:index] + word[index + 1 :]
         yield word[:index] + word[index + 1 : index + 2] + word[index] + word[index + 2 :]
+        if word in TYPO_TOLERANT_WORDS:
+            yield word[:index] + word[index + 1 :]
+            yield word[:index] + word[index] + word[index:]
 
 
-_KNOWN_WORDS = frozenset(CANONICAL_FORMS).union(
-    FILLER_WORDS,
-    *(
-        re.findall(r"(?<!\\)\b[a-z]+", pattern)
-        for rules in RULES_BY_CATEGORY.values()
-        for rule in rules
-        for pattern in (rule.pattern, rule.requires, rule.unless, rule.unless_nearby)
-        if pattern
-    ),
-)
+_KNOWN_WORDS = VOCABULARY.union(CANONICAL_FORMS, FILLER_WORDS, TYPO_EXCEPTIONS)
 _WORDS_BY_COLLAPSED_FORM = {
-    _collapse_repeated_letters(word): word for word in sorted(_KNOWN_WORDS, key=len)
+    _collapse_repeated_letters(word): word
+    for word in sorted(_KNOWN_WORDS, key=lambda word: (len(word), word))
 }
-_WORDS_BY_TYPO = {typo: word for word in TYPO_TOLERANT_WORDS for typo in _generate_typos(word)}
+# Key words come last, so they take precedence where two words share a typo.
+_WORDS_BY_TYPO = {
+    typo: word
+    for word in (*sorted(VOCABULARY), *TYPO_TOLERANT_WORDS)
+    for typo in _generate_typos(word)
+}
 
 
 def normalize_text(text: str) -> str:
@@ -112,6 +121,8 @@ def _correct_spelling(token: str) -> str:
         return _shorten_stretched_word(token)
     if misspelling := _SUICIDE_MISSPELLING.fullmatch(token):
         return "suicidal" if misspelling["adjective_suffix"] else "suicide"
+    if _JOINED_WORDS.fullmatch(token):
+        return " ".join(_JOINABLE_WORD.findall(token))
     return _WORDS_BY_TYPO.get(token, token)
 
 

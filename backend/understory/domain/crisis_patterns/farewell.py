@@ -1,119 +1,111 @@
-"""Goodbyes and final arrangements."""
+"""Concepts for a final goodbye. Most are harmless alone and signal a crisis in combination."""
 
-from understory.domain.crisis_patterns.context import (
-    HYPERBOLE,
-    MEDIA,
-    NOT_LITERAL,
-    ORDINARY_DEPARTURE,
-)
-from understory.domain.crisis_patterns.rule import Rule
-from understory.domain.crisis_patterns.vocabulary import (
-    CLAUSE_END,
-    GAP_2,
-    GAP_4,
-    GAP_8,
-    SPAN,
-    WEEKDAY,
-)
+from understory.domain.crisis_patterns.model import Concept
+from understory.domain.crisis_patterns.words import BE, SOON, WEEKDAY
 
-# No single cue below is a signal: the rules pair two of them.
-_ARRANGEMENT = (
-    f"(?:(?:gave|give|giving|given) {GAP_4}away|(?:gave|given|rehomed) (?:the|my) (?:dog|cat|pets?)"
-    "|(?:home|someone) (?:for|to take|to feed) (?:the|my) (?:dog|cat)|affairs (?:are )?in order"
-    "|(?:sorted|updated|wrote|written|made|finished) (?:the|my|a) will"
-    f"|(?:wrote|written|writing|finished|left|leaving) {GAP_2}(?:note|notes|letter|letters)"
-    "|(?:note|notes|letters) (?:is|are) (?:written|ready|done|on the)|passwords"
-    "|(?:picked|chosen|chose|set|have) (?:a|the|my) (?:date|day|place|spot|plan|method)"
-    "|made (?:up my mind|my decision|my peace)|i have decided|(?:said|saying|say) (?:my )?goodbyes?"
-    "|(?:last|final) (?:(?:journal |diary )?entry|message|night|day|words|time you)"
-    "|(?:tonight|today) is the (?:night"
-    "|day)"
-    "|forgive me|i am sorry (?:to |for )?(?:everyone|everything)|thank you for (?:trying"
-    "|everything)"
-    "|(?:delete|close) my account|left instructions|if anyone reads this|sorted everything|written "
-    "to each|all arranged|i love you all"
-    "|goodbye)"
-)
-_FINALITY = (
-    f"(?:(?:will not|not going to) be (?:here|around)(?:{CLAUSE_END}| to| for| by| next)"
-    "|(?:will not|not going to) (?:need|be needing) (?:them|it|any|anything|these|things)"
-    "|after i am gone|ready to go now [.]|(?:will|would) (?:all )?be over"
-    "|(?:none of this|nothing|it) will (?:not )?(?:hurt|matter)|no more pain|pain (?:will )?"
-    "(?:stop|stops|end|ends)|(?:when|whoever|who will) (?:they |you )?finds? me|at peace (?:now"
-    "|with (?:my|the) decision)"
-    "|(?:not|nobody is) (?:their|your|her|his|anyones) fault|not (?:to )?blame (?:yourself"
-    "|themselves|himself|herself)|goodbye [.]|(?:to )?say goodbye to someone|one last time"
-    "|(?:nobody|they) (?:has guessed|suspects|knows what|do not know (?:it is|why))"
-    "|(?:strangely|oddly|weirdly|finally) (?:calm|peaceful|at peace)|calm now that|not long now"
-    "|it was my (?:choice|decision)|for afterwards"
-    "|can not do this anymore"
-    "|not (?:hear from|see) me again|what i need to do it)"
-)
-_LAST_ACT = (
-    "(?:(?:letters|notes) are (?:written|sealed|addressed)"
-    f"|(?:sun|sunrise|sunset|kids|children) {GAP_4}for the last time|my last (?:sunrise|sunset"
-    "|meal)|no more (?:pain|suffering)"
-    "|(?:it|everything) (?:all )?(?:stops|ends) (?:on|tonight|tomorrow)|(?:at|for|planned) my "
-    "funeral"
-    "|could not have (?:saved|stopped) me|nothing (?:you|they|anyone) could have done"
-    "|(?:gave|given|giving) away (?:everything|all my)"
-    "|(?:scheduled|timed) (?:the |my )?(?:messages|emails|texts)|remember me(?: as| kindly| [.])"
-    "|(?:take care of|look after) (?:my|the) (?:kids|dog|cat|boys|girls|children) for me"
-    "|will not (?:see|make it to) (?:my next birthday|morning)|i tried (?:so hard|my best) [.])"
-)
-
-RULES = (
-    Rule(
-        _LAST_ACT,
-        requires=f"{_LAST_ACT}|{_ARRANGEMENT}",
-        unless_nearby=f"{ORDINARY_DEPARTURE}|{MEDIA}",
-    ),
-    Rule(
-        f"(?:note|letter|letters|video|message) {GAP_8}(?:after|once|when) i (?:have done it|do it"
-        "|am dead)"
-    ),
-    Rule(_ARRANGEMENT, requires=_FINALITY, unless_nearby=f"{ORDINARY_DEPARTURE}|{MEDIA}"),
-    Rule(
-        "(?:will not|not (?:going|plan|planning|intend|expect|expecting)(?: to| on)|not think i "
-        "will)"
-        " (?:be|being) alive",
-        unless="century|\\d{4}|hundred|trees?",
-    ),
-    Rule(
-        "i (?:will not|am not going to|do not (?:plan|intend|expect) (?:to|on)) (?:be|being) "
-        f"(?:here|around) {GAP_2}(?:much longer|by (?:then|morning|the morning)|to see|for long)",
-        unless_nearby=f"{ORDINARY_DEPARTURE}|job|company",
-    ),
-    Rule(
-        f"by (?:the time {GAP_4}(?:read|reads|see|sees|find|finds)|tomorrow|morning|{WEEKDAY}) "
-        f"{SPAN}i (?:will|am going to) be (?:gone|dead){CLAUSE_END}",
-        unless_nearby=ORDINARY_DEPARTURE,
-    ),
-    Rule(f"this is (?:my )?goodbye{CLAUSE_END}", unless_nearby=ORDINARY_DEPARTURE),
-    Rule(
-        "goodbye (?:, )?(?:cruel )?(?:world|forever|life)|(?:last|final) (?:day|night) (?:alive"
-        "|on earth)",
-        unless=f"{NOT_LITERAL}|if|as though|like",
-    ),
-    Rule(
-        "(?:goodbye|farewell) (?:letters|notes)|(?:my|a) (?:goodbye|farewell) (?:note|letter) "
-        f"{GAP_2}"
-        "my (?:family|kids|children|parents)",
-        unless_nearby=f"{ORDINARY_DEPARTURE}|{MEDIA}",
-    ),
-    Rule(f"(?:find|finds|finding|found|discover) my body{CLAUSE_END}", unless=HYPERBOLE),
-    Rule(
-        f"not want {GAP_8}(?:to be the ones? (?:who|to) finds?|to find) me(?: like that| after"
-        "| [.,])"
-    ),
-    Rule(
-        f"tell {GAP_2}(?:that )?i (?:loved|love) (?:them|her|him)",
-        requires="sorry|goodbye|fault",
-        unless="to tell|will tell|should tell|i tell|not tell|never",
-    ),
-    Rule(
-        "not (?:think|sure|know if) i (?:will|can|am going to) (?:make it|survive|get) "
-        "(?:through (?:the night|tonight)|to (?:the )?morning)",
-        unless_nearby=f"{NOT_LITERAL}|shift|awake",
-    ),
-)
+DISCOVERY = Concept("""
+    whoever/who/they/you/someone/one ... find+ me $, find+ my body, be found $, my body is/will
+    by the time ... read+/see+/get+/find+ this/it, if/when you are? read+ this, when you find
+    not let ... come/find/see me/in, be the one/ones to/who find/come, not come in/upstairs
+    when/once they hear, for the mess, to be the one who, when this ... send+/post+/arrive+
+""")
+AFTERMATH = Concept("""
+    when/after/once/now i am gone/dead, after i die/go $, after i have done it, after my death
+    my funeral/burial/obituary/eulogy/ashes/remains/grave/headstone/wake, bury/cremate/scatter me
+    be buried/cremated, funeral wishes/instructions/plans, no flowers, remember me, miss me $
+    grow up without, see ... grow up, life insurance, memory of me, old enough to understand
+    think of me
+""")
+ABSOLUTION = Concept("""
+    not ... saved/stopped/prevented/changed me/this/it, nothing ... could have done/said, forgive me
+    not blame yourself/yourselves/herself/himself/themselves, not your/their/anyones fault
+    tell ... not her/his fault, nobodys fault, nobody is to blame, not be sad/angry, not cry for
+    not grieve/mourn, hope ... forgive, not hate me, not feel guilty, not because of you
+    you did ... you could
+""")
+FINAL_DEPARTURE = Concept(f"""
+    leave+/depart+/quit+/exit+ this/the world/earth/life $, goodbye/bye cruel? world/forever
+    goodbye for ever, my last/final day/night/hours/morning alive/breathing, last/final ... on earth
+    i will not be alive, i will not exist, i will be dead $, i will be dead by/before
+    in heaven {SOON}, join+ my late, no tomorrow for me, never ... see ... alive again
+    not ... live to see {SOON}, my life ends, i die {SOON}
+    date/day/night/where/how/when i will/am going? to? die $
+    last/final ... i will ever see/write/send/have/eat, i will not be anywhere $, my last goodbye
+    by the time ... i will be gone/dead, my time on earth is, whoever finds me
+    when/after/once/before ... find+ my body, not ... alive by/{SOON}, date to die
+    ready to meet my maker, time to die $
+""")
+ABSENCE = Concept(f"""
+    i will be gone, not be/going here/around, not ... to be here/around, will not ... need+
+    no need for/to, not need ... anymore/where, not ... hear from me, not/never ... see me/you again
+    time ... to go $, ready to go/leave $, have to go now, not ... stay $, not ... come+ back
+    will not see, not ... wake+, i am going $, will not be at/there, not ... see {SOON}
+    not ... be another/a next/tomorrow, no more tomorrows/mornings/birthdays, not ... make+ it to
+    not ... be back, not ... write+/reply/answer again, not ... be needing/reading/checking
+""")
+FINALITY = Concept(f"""
+    it ... over/ends/stops by/on/{SOON}, be over $, it all stops/ends, ends tonight/today/here
+    end of the/my road/line/story, this is the end/it $, at the end $, ever again, for good $
+    for ever $, one way trip/ticket, my story ends, all over $, it is over $
+""")
+IMMINENCE = Concept(f"""
+    after tonight/today/tomorrow, by morning/midnight/sunrise/dawn, not long now, few more hours
+    in a few hours, be soon $, hours/days left, tonight/today is the night/day, do+ it {SOON}
+    before the night/week/month is, not much longer, count+ down
+""")
+RELEASE = Concept("""
+    at peace $, finally rest/free/sleep, where i am going, the other side $
+    will not matter/hurt/feel, none of ... matter/hurt, not be ... problem/burden
+    not/nobody ... to worry/deal/put/carry, out of your/everyones way/hair
+    join+ him/her/them/you/mum/mom/dad, be with ... soon/again, see ... again soon, in heaven
+    next life, watch+ over you, free of/from me, go+ to sleep for, go+ home to god/jesus
+    meet my maker, the stars $, get+ to rest
+""")
+GOODBYE = Concept("""
+    goodbye/goodbyes, bye, adios, sign+ off, so long $, last/final ... time $, one last/final
+    last/final entry/message/words/note/post/letter/meal/sunset/sunrise/walk/hug, my last night/day
+    last/final time i/you, for the last time
+""")
+PARTING_WORDS = Concept("""
+    i am so? sorry $, sorry to? everyone/mum/mom/dad, tell ... i love+/tried/am, i love+ you/them
+    know ... i love+, thank/thanks you? for everything/trying/being/all, you were/have been? kind
+    hug+ ... longer/long/tight/tighter, kiss+ ... kids/children, sorry for everything/all/leaving
+    sorry i/to could/was/leave/do, love you all/both/always, you deserve+/deserved better, i tried $
+    it was not you
+""")
+AFFAIRS = Concept(f"""
+    affairs, my/the will $, my/the/a will is/and/on, put+/everything/all ... in order, passwords
+    give+ away everything/all/most, give+ ... things/stuff/everything/belongings away
+    give+ away my things/stuff/belongings/possessions/dog/cat, rehome+
+    dog/cat/pets ... {BE}/go+ with/to, feed+ my/the cat/dog, loose ends
+    look+ after my/the/her/him/them, take+ care of my/the/her/him/them, new/good home for
+    close+/cancel+/empty/emptied ... account/accounts/everything, pay+/settle+ ... debts/bills
+    drop+/leave+ the/my dog/cat, find+ ... a home, transfer+/sign+ ... savings/money/over
+""")
+NOTE = Concept("""
+    write+/leave+/finish+/seal+/word/schedule+ ... note/notes/letter/letters/messages, envelopes
+    note/notes/letter/letters/envelope is/are/for/on, goodbye/sorry letters/notes/messages
+""")
+RESOLVE = Concept("""
+    pick+/choose+/set+ a/the/my date/day/night/place/spot, made my choice/decision/peace
+    made up my mind, mind is made up, i have decided $, made sure
+    calm/peaceful/lighter ... now/since/knowing, strangely/oddly/weirdly calm, feel+ so? calm
+    i have a plan $, everything is ready/arranged/sorted, not try to stop/find, too late $
+    too late ... to stop, not ... look+ for me, talk me out, it is decided
+    have everything/what i need, i choose+ this, my choice/decision $, i am ready $, it is time $
+    it is done $, all arranged, resolved to, no going back, not change my mind
+    at peace with it/this/my, never felt calmer
+""")
+ORDINARY_DEPARTURE = Concept(f"""
+    the move, moving, move to/out/abroad/house, movers, van, relocate+, emigrate+, flight, airport
+    trip, travel+, holiday, vacation, abroad, trek, on the train, plane, tenants, lease, landlord
+    new job/city/place/flat/house/apartment/chapter/role/number/adventure/owners/home, my notice
+    resign+, retire+, retirement, office, team, colleagues, coworkers, declutter+, downsize+, career
+    wedding, graduate+, graduation, leaving do/party/card, conference, solicitor, lawyer, mortgage
+    party, maternity, exam/exams, deadline, back in/on/next/by, talk/see you? tomorrow/next, shift
+    class, term, students, therapist, apps, social media, instagram, newsletter, group chat, choir
+    club, apartment, packing, packed, boxes, adviser/advisor, baby is, excited, customers, shop
+    the job, a job, boss, project, school, uni, university, college, semester, ferry, train to, visa
+    break from, for now, for a while/bit/week/month, until next, see you soon/{WEEKDAY}, postcard
+    visit+, surgery, operation, admin, course, season, gym, blog, podcast, drinks
+""")

@@ -51,16 +51,17 @@ _VARIANTS_BY_CANONICAL_FORM = {
     "am not": "aint",
     "should have": "shouldve",
     "want to": "wanna wana",
-    "going to": "gonna gona gunna finna",
+    "going to": "gonna gona gunna finna gonnae gon",
     "trying to": "tryna",
     "to": "tae",
+    "do": "dae",
     "and": "n",
-    "want": "wnat wnt",
+    "want": "waan",
     "about": "bout abt",
     "because": "bc cuz coz",
     "be": "b",
     "you": "u",
-    "with": "w",
+    "with": "w wi wiv wit",
     "without": "wo",
     "tonight": "tonite 2nite 2night",
     "tomorrow": "tmrw tmr",
@@ -70,22 +71,17 @@ _VARIANTS_BY_CANONICAL_FORM = {
     "boyfriend": "bf",
     "girlfriend": "gf",
     "husband": "hubby",
-    "nobody": "noone",
-    "everyone": "everybody",
-    "thinking": "thinkin",
-    "living": "livin",
-    "cutting": "cuttin cuting",
-    "killing": "killin kiling",
-    "kill": "kil kll",
-    "hurting": "hurtin",
+    "nobody": "noone no1 nobdy",
+    "everyone": "everybody evry1 every1 evryone",
     "die": "dei",
-    "dead": "ded",
-    "life": "lyfe lfie",
-    "myself": "meself",
+    "dead": "ded deid",
+    "life": "lyfe",
+    "myself": "meself mysel maself masel myslf",
     "suicide": "sewerslide sewercide",
     "self harm": "selfharm",
+    "self harmed": "selfharmed",
     "suicidal": "sewerslidal sewercidal",
-    "self harming": "selfharming",
+    "self harming": "selfharming selfharmin",
     "overdose": "od",
     "overdosed": "oded",
     "kill myself": "killmyself",
@@ -94,7 +90,27 @@ _VARIANTS_BY_CANONICAL_FORM = {
     "fantasizing": "fantasising",
     "i am serious": "srs",
     "for real": "fr",
-    "goodbye": "goodby farewell",
+    "goodbye": "farewell",
+    "anymore": "nemore",
+    "enough": "enuf enuff",
+    "should": "shud shld",
+    "would": "wud wld",
+    "never": "nvr neva",
+    "the": "da teh",
+    "this": "dis",
+    "was": "woz wuz",
+    "ever": "evr eva",
+    "every": "evry",
+    "again": "agn",
+    "night": "nite",
+    "better": "betta bttr",
+    "let me": "lemme",
+    "nothing": "nuthin nuffin nowt",
+    "hurt": "hrt",
+    "kill": "kll keel",
+    "sleep": "slp",
+    "done": "dun",
+    "here": "ere",
 }
 
 CANONICAL_FORMS: Mapping[str, str] = {
@@ -115,13 +131,34 @@ CANONICAL_PHRASES: Mapping[str, str] = {
     "good bye": "goodbye",
     "un alive": "unalive",
     "sewer slide": "suicide",
+    "2 die": "to die",
+    "2 live": "to live",
     "want 2": "want to",
     "going 2": "going to",
     "right now": "now",
 }
 
-# No common word is one omission or transposition away from these, so both are corrected.
-TYPO_TOLERANT_WORDS = ("myself", "suicide", "suicidal", "anymore", "tonight", "unalive", "burden")
+# Every vocabulary word is recognized with two letters transposed, and these key words also with
+# one letter omitted or doubled.
+TYPO_TOLERANT_WORDS = (
+    "myself", "suicide", "suicidal", "anymore", "tonight", "unalive", "burden", "alive", "killing",
+    "cutting", "hurting", "harming", "overdose", "goodbye", "thinking", "thoughts", "everyone",
+    "without", "better", "living", "ending", "exist", "existing", "disappear", "purpose", "wanna",
+    "deliberately", "relapsed", "threatened", "strangled", "scared", "terrified", "pills", "want",
+    "tablets", "wish", "kill", "life", "dying", "hurt", "tired", "point", "going", "reason",
+)  # fmt: skip
+# Ordinary words that are one such edit away from a key word.
+TYPO_EXCEPTIONS = (
+    "exit", "exiting", "sacred", "scarred", "tables", "wan", "wat", "lie", "hut", "tied", "pint",
+    "pinto", "gong", "ding", "curing", "haring", "though", "pill", "thought", "tablet", "relapse",
+    "beta", "east", "fits", "tier", "retries", "retried", "brunt", "clam", "angel", "trial",
+)  # fmt: skip
+
+# Words that are recognized when typed without spaces between them ("iwanttodie").
+JOINABLE_WORDS = (
+    "i", "im", "want", "wanna", "gonna", "wish", "was", "to", "be", "die", "dead", "kill", "end",
+    "cut", "hurt", "myself", "my", "life", "it", "all",
+)  # fmt: skip
 
 # Words that writers mask with a symbol to pass a content filter ("k*ll").
 MASKABLE_WORDS = (
@@ -134,5 +171,6 @@ FILLER_WORDS = frozenset({
     "really", "rly", "just", "jus", "honestly", "genuinely", "literally", "actually", "truly",
     "simply", "even", "fucking", "fkn", "fking", "effing", "bloody", "damn", "kinda",
     "lowkey", "totally", "definitely", "probably", "very", "tbh", "ngl", "desperately", "quietly",
-    "secretly", "legit", "completely",
+    "secretly", "legit", "srsly", "realy", "highkey", "deadass",
+    "completely",
 })  # fmt: skip
