@@ -1,6 +1,6 @@
 """Writes a letter from a week's counts and task outcomes."""
 
-from dev.stand_in_model.phrases import ROOT_NAMES, format_count, format_quote, select_variant
+from dev.stand_in_model.phrases import ROOT_NAMES, format_count, format_quote
 from understory.domain.model_outputs import LetterOutput
 from understory.domain.prompt_data import LetterPromptData
 
@@ -13,7 +13,7 @@ _CLOSINGS = (
 
 def write_letter(data: LetterPromptData) -> LetterOutput:
     title, pattern = _describe_pattern(data)
-    closing = select_variant(_CLOSINGS, title)
+    closing = _CLOSINGS[data.week_start.isocalendar().week % len(_CLOSINGS)]
     body = "\n\n".join([_describe_activity(data), pattern, closing])
     return LetterOutput(safety_flag=False, title=title, body=body)
 
