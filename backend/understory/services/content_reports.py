@@ -4,7 +4,7 @@ from understory.domain.enums import Entity
 from understory.models import SYNCED_MODELS, ContentReport, db
 from understory.schemas.guide import ContentReportRequest
 from understory.services.queries import get_row
-from understory.services.rate_limits import enforce_rate_limit
+from understory.services.rate_limits import enforce_rate_limit_if_available
 from understory.services.user_transaction import lock_user
 
 CONTENT_REPORT_RATE_LIMIT = "60 per hour"
@@ -13,7 +13,7 @@ _MODEL_BY_ENTITY = {model.entity: model for model in SYNCED_MODELS}
 
 def store_content_report(user_id: str, request: ContentReportRequest) -> None:
     """Store the complaint once per request.id."""
-    enforce_rate_limit("content_report", CONTENT_REPORT_RATE_LIMIT, user_id)
+    enforce_rate_limit_if_available("content_report", CONTENT_REPORT_RATE_LIMIT, user_id)
     with lock_user(user_id) as transaction:
         if db.session.get(ContentReport, (user_id, request.id)):
             return

@@ -1,9 +1,12 @@
 """Rate limits, counted in Redis under hashed keys."""
 
+from contextlib import suppress
+
 from flask import Flask, current_app
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from limits import parse_many
+from redis import RedisError
 
 from understory.errors import ApiError, ErrorCode
 from understory.services.keyed_hash import compute_keyed_hash
@@ -25,3 +28,9 @@ def enforce_rate_limit(scope: str, limits: str, subject: str) -> None:
     subject_hash = compute_keyed_hash(scope, subject)
     if not all(limiter.limiter.hit(limit, scope, subject_hash) for limit in parse_many(limits)):
         raise ApiError(ErrorCode.RATE_LIMITED)
+
+
+def enforce_rate_limit_if_available(scope: str, limits: str, subject: str) -> None:
+    """Enforce limits unless Redis is down; for a member's action that an outage must not refuse."""
+    with suppress(RedisError):
+        enforce_rate_limit(scope, limits, subject)

@@ -12,7 +12,7 @@ from understory.errors import AccountDeletedError, ApiError, ErrorCode
 from understory.models import DayTask, SubscriptionPeriod, User, db
 from understory.runtime import get_adapters, get_current_time
 from understory.schemas.rows import Row
-from understory.services.rate_limits import enforce_rate_limit
+from understory.services.rate_limits import enforce_rate_limit_if_available
 from understory.services.user_transaction import UserTransaction, lock_user
 
 RECEIPT_RATE_LIMIT = "30 per hour"
@@ -24,7 +24,7 @@ def require_subscription(transaction: UserTransaction) -> None:
 
 
 def redeem_receipt(user_id: str, receipt: str) -> list[Row]:
-    enforce_rate_limit("receipt", RECEIPT_RATE_LIMIT, user_id)
+    enforce_rate_limit_if_available("receipt", RECEIPT_RATE_LIMIT, user_id)
     try:
         expires_at = get_adapters().purchase_verifier.verify_receipt(receipt)
     except InvalidReceiptError:

@@ -8,7 +8,7 @@ from understory.errors import ApiError, ErrorCode
 from understory.models import ModelJob, SyncedRow, db
 from understory.services.message_allowance import refund_free_message
 from understory.services.model_jobs.feature import AnyFeature
-from understory.services.rate_limits import enforce_rate_limit
+from understory.services.rate_limits import enforce_rate_limit_if_available
 from understory.services.user_transaction import UserTransaction
 
 RUN_JOB_TASK_NAME = "model_jobs.run_model_job"
@@ -35,7 +35,7 @@ def submit_job(
     if not transaction.user.ai_consent:
         raise ApiError(ErrorCode.AI_CONSENT_REQUIRED)
     feature.admit_job(transaction, job)
-    enforce_rate_limit(feature.kind, feature.rate_limit, transaction.user.id)
+    enforce_rate_limit_if_available(feature.kind, feature.rate_limit, transaction.user.id)
     feature.set_status(transaction, target, JobStatus.PENDING)
     enqueue_job(transaction, job)
 
