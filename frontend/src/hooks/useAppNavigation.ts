@@ -56,6 +56,7 @@ export function useAppNavigation(): NativeStackNavigationProp<RouteParamList> {
 }
 
 /** The params of the enclosing route, for example `useRouteParams<'Report'>()`. */
+// eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- The caller names its route.
 export function useRouteParams<Name extends keyof RouteParamList>(): RouteParamList[Name] {
   return useRoute<RouteProp<RouteParamList, Name>>().params as RouteParamList[Name];
 }

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { getTableName } from 'drizzle-orm';
 
-import { type KeyValueTable, selectEntriesByPrefix, selectValue } from '../storage/keyValueQueries';
-import { drafts, settings } from '../storage/schema';
+import { selectEntriesByPrefix, selectValue } from '../storage/keyValueQueries';
+import { drafts, type KeyValueTable, settings } from '../storage/schema';
 import { useAccount } from './useAccount';
 
 /** Declares the key and the type of a stored value once, for all of its readers. */

@@ -5,7 +5,7 @@ import { useRow } from './useRows';
 
 /** The signed-in member; undefined while it loads. */
 export function useUser(): Row<'user'> | undefined {
-  return useRow('user', useAccount().userId) ?? undefined;
+  return useRow('user', useAccount().userId, (user) => user ?? undefined);
 }
 
 /**

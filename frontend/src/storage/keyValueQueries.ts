@@ -1,9 +1,7 @@
 import { and, eq, getTableName, gte, lt } from 'drizzle-orm';
 
 import type { Orm, Write } from './accountDatabase';
-import type { drafts, settings } from './schema';
-
-export type KeyValueTable = typeof drafts | typeof settings;
+import type { KeyValueTable } from './schema';
 
 /** Returns the value stored under key, or null. */
 export async function selectValue(orm: Orm, table: KeyValueTable, key: string): Promise<unknown> {

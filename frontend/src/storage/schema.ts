@@ -54,6 +54,8 @@ function createKeyValueTable(name: string) {
   });
 }
 
+export type KeyValueTable = ReturnType<typeof createKeyValueTable>;
+
 /** The member's text that is not queued for the server. Sign-out counts each draft as unsent. */
 export const drafts = createKeyValueTable('drafts');
 

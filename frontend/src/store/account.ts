@@ -4,8 +4,8 @@ import { type AccountApi, createAccountApi, type SessionEndReason } from '../api
 import type { ServerRow, WritableEntity } from '../api/types';
 import type { Services } from '../platform/services';
 import type { AccountDatabase } from '../storage/accountDatabase';
-import { type KeyValueTable, writeValue } from '../storage/keyValueQueries';
-import { drafts, settings } from '../storage/schema';
+import { writeValue } from '../storage/keyValueQueries';
+import { drafts, type KeyValueTable, settings } from '../storage/schema';
 import type { SyncContext } from '../sync/context';
 import { type RowChange, saveChange } from '../sync/saveChange';
 import { storeServerRows } from '../sync/storeServerRows';
