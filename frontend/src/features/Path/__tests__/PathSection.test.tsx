@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderWithFakes } from '../../../testing/renderWithFakes';
+import { buildPathWithTasks } from '../../../testing/rowBuilders';
+import { PathSection } from '../PathSection';
+import { buildPathOnDay, DONE_YESTERDAY, pressButton, SUBSCRIBER } from './pathFixtures';
+
+test('each cell names its day and state', async () => {
+  await renderWithFakes(<PathSection />, { rows: buildPathOnDay(3, { 1: DONE_YESTERDAY }) });
+
+  expect(screen.getByRole('button', { name: 'Day 1, done' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Day 2, missed' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Day 3, open' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Day 4, locked' })).toBeOnTheScreen();
+});
+
+test('a day locked by subscription opens the Paywall', async () => {
+  const { user, navigations } = await renderWithFakes(<PathSection />, { rows: buildPathOnDay(4) });
+
+  await pressButton(user, 'Day 4, locked');
+
+  expect(navigations).toMatchObject([{ name: 'Paywall', params: { reason: 'day', dayNumber: 4 } }]);
+});
+
+test('a day locked by date says when it opens', async () => {
+  const rows = [SUBSCRIBER, ...buildPathOnDay(4)];
+  const { user } = await renderWithFakes(<PathSection />, { rows });
+
+  await pressButton(user, 'Day 6, locked, opens Friday');
+
+  expect(screen.getByText('Opens Friday')).toBeOnTheScreen();
+});
+
+test('a missed day still opens after day 30', async () => {
+  const { user, navigations } = await renderWithFakes(<PathSection />, {
+    rows: buildPathOnDay(35),
+  });
+
+  await pressButton(user, 'Day 2, missed');
+
+  expect(navigations).toMatchObject([{ name: 'TaskDetail', params: { taskId: 'path-1-day-2' } }]);
+});
+
+test('a member without a report is led to the assessment', async () => {
+  const { user, navigations } = await renderWithFakes(<PathSection />);
+
+  await pressButton(user, 'Take the assessment');
+
+  expect(navigations).toMatchObject([{ name: 'AssessmentIntro' }]);
+});
+
+test('an earlier path opens its review', async () => {
+  const rows = buildPathWithTasks({ status: 'replaced' });
+  const { user, navigations } = await renderWithFakes(<PathSection />, { rows });
+
+  await pressButton(user, /^Financial Clarity, Started/);
+
+  expect(navigations).toMatchObject([{ name: 'PathReview', params: { pathId: 'path-1' } }]);
+});
+
+test('the cue can be changed', async () => {
+  const { user, api } = await renderWithFakes(<PathSection />, { rows: buildPathOnDay(1) });
+
+  await pressButton(user, /^When you do it/);
+  await user.press(screen.getByRole('radio', { name: 'Before bed' }));
+  await pressButton(user, 'Save');
+
+  expect(api.listRows('path')).toMatchObject([{ cue: 'before bed' }]);
+});

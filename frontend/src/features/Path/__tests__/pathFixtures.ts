@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Row } from '../../../api/types';
+import { addDays } from '../../../domain/calendarDate';
+import { type RenderResult, waitForIdle } from '../../../testing/renderWithFakes';
+import {
+  buildPathWithTasks,
+  buildUser,
+  SUBSCRIBER_FIELDS,
+  TODAY,
+} from '../../../testing/rowBuilders';
+
+export const SUBSCRIBER = buildUser(SUBSCRIBER_FIELDS);
+export const DONE_YESTERDAY = {
+  completedAt: '2027-03-09T12:00:00.000Z',
+  completedOn: '2027-03-09',
+};
+
+/** The rows of a path on which TODAY is dayNumber. */
+export function buildPathOnDay(
+  dayNumber: number,
+  changesByDay: Record<number, Partial<Row<'dayTask'>>> = {},
+) {
+  return buildPathWithTasks({ startDate: addDays(TODAY, 1 - dayNumber) }, changesByDay);
+}
+
+export function findTask(api: RenderResult['api'], dayNumber: number) {
+  return api.listRows('dayTask').find((task) => task.dayNumber === dayNumber);
+}
+
+export async function pressButton(
+  user: RenderResult['user'],
+  name: string | RegExp,
+): Promise<void> {
+  await user.press(screen.getByRole('button', { name }));
+  await waitForIdle();
+}

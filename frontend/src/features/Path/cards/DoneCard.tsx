@@ -1,0 +1,55 @@
+import { Button } from '../../../components/Button';
+import { Divider } from '../../../components/Divider';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { TextLink } from '../../../components/TextLink';
+import { formatDayLabel } from '../../../domain/pathLabels';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { CompletionSummary } from '../task/CompletionSummary';
+import { useOpenDay } from '../useOpenDay';
+import type { PathDay } from '../usePathProgress';
+import { type DayCardProps, HeroCard } from './HeroCard';
+
+function describeNextDay({ dayNumber, state, title }: PathDay): string {
+  if (state === 'lockedBySubscription') return `Day ${dayNumber} opens with a subscription.`;
+  return title ?? `Day ${dayNumber}`;
+}
+
+export function DoneCard({ progress, day }: DayCardProps) {
+  const navigation = useAppNavigation();
+  const openDay = useOpenDay(progress);
+  const nextDay = progress.days.find(({ dayNumber }) => dayNumber === day.dayNumber + 1);
+
+  return (
+    <HeroCard root={day.root} label={formatDayLabel(day.dayNumber)}>
+      <CompletionSummary day={day} detail={day.title} />
+      <Row>
+        <TextLink
+          label={day.note?.trim() ? 'Read my note' : 'Add a note'}
+          onPress={() => {
+            openDay(day);
+          }}
+        />
+      </Row>
+      {nextDay ? (
+        <Stack gap="md">
+          <Divider />
+          <Stack gap="xs">
+            <Text variant="overline" color="textMuted">
+              Tomorrow
+            </Text>
+            <Text color="textSecondary">{describeNextDay(nextDay)}</Text>
+          </Stack>
+        </Stack>
+      ) : (
+        <Button
+          label="Look back on my path"
+          onPress={() => {
+            navigation.navigate('PathReview', { pathId: day.pathId });
+          }}
+        />
+      )}
+    </HeroCard>
+  );
+}
