@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+
+import type { Row as EntityRow } from '../../api/types';
+import { Card } from '../../components/Card';
+import { Checkbox } from '../../components/Checkbox';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { WeekDots } from '../../components/WeekDots';
+import { SPACING } from '../../design/tokens';
+import { formatClockTime } from '../../domain/dateFormat';
+import { formatWeekdays } from '../../domain/habits';
+import { useToday } from '../../hooks/useDeviceState';
+import { useServices } from '../../hooks/useRuntime';
+import { useHabitTick, useRecentDays } from './useHabits';
+
+interface HabitCardProps {
+  habit: EntityRow<'habit'>;
+  onEdit: () => void;
+  onOpenHistory: () => void;
+}
+
+export function HabitCard({ habit, onEdit, onOpenHistory }: HabitCardProps) {
+  const { uses24HourClock } = useServices().config;
+  const tick = useHabitTick(habit.id, useToday());
+  const recentDays = useRecentDays(habit.id);
+  const time = habit.reminderTime && formatClockTime(habit.reminderTime, uses24HourClock);
+  const schedule = [formatWeekdays(habit.weekdays), time].filter(Boolean).join(' · ');
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="xs">
+        <Checkbox {...tick} isLabelHidden label={habit.name} />
+        <Row gap="none" isFlexible isWrapping>
+          <Touchable
+            aria-label={`Edit ${habit.name}, ${schedule}`}
+            onPress={onEdit}
+            style={styles.labels}
+          >
+            <Text variant="label">{habit.name}</Text>
+            <Text variant="caption" color="textMuted">
+              {schedule}
+            </Text>
+          </Touchable>
+          <Touchable
+            aria-label={`Last 7 days of ${habit.name}, ${recentDays.filter(Boolean).length} done`}
+            onPress={onOpenHistory}
+            style={styles.history}
+          >
+            <WeekDots days={recentDays} />
+          </Touchable>
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.md, paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 100, justifyContent: 'center' },
+  history: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: SPACING.md },
+});
