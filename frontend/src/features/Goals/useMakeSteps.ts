@@ -1,0 +1,43 @@
+import { useRef } from 'react';
+
+import type { Row } from '../../api/types';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useServices } from '../../hooks/useRuntime';
+import { useServerAction } from '../../hooks/useServerAction';
+import { useJobPolling } from '../../hooks/useSyncState';
+import { useIsSubscribed } from '../../hooks/useUser';
+
+const JOB_FAILURE_MESSAGE = "Couldn't make steps this time. Your goal is saved.";
+
+export interface StepGeneration {
+  makeSteps: () => void;
+  isWaiting: boolean;
+  errorMessage: string | null;
+}
+
+export function useMakeSteps(goal: Row<'goal'>): StepGeneration {
+  const navigation = useAppNavigation();
+  const { createId } = useServices();
+  const isSubscribed = useIsSubscribed();
+  const action = useServerAction({ usesAi: true, syncsFirst: true, paywallReason: 'goals' });
+  // Kept until the server has answered, so that a retry after a lost response starts no second job.
+  const requestId = useRef<string>(null);
+  useJobPolling(goal.stepsStatus === 'pending');
+
+  async function requestSteps(): Promise<void> {
+    const id = (requestId.current ??= createId());
+    const outcome = await action.runAction((api) => api.requestGoalSteps({ id, goalId: goal.id }));
+    if (outcome.status === 'sent') requestId.current = null;
+  }
+
+  const isWaiting = action.isPending || goal.stepsStatus === 'pending';
+  const jobErrorMessage = goal.stepsStatus === 'failed' ? JOB_FAILURE_MESSAGE : null;
+  return {
+    isWaiting,
+    errorMessage: isWaiting ? null : (action.errorMessage ?? jobErrorMessage),
+    makeSteps: () => {
+      if (isSubscribed === false) navigation.navigate('Paywall', { reason: 'goals' });
+      else void requestSteps();
+    },
+  };
+}
