@@ -1,0 +1,68 @@
+import { Button } from '../../components/Button';
+import { RootScene } from '../../components/RootScene';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import type { AssessmentStage } from '../../domain/assessmentStage';
+import { QUESTIONS } from '../../domain/questions';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { DraftProgress } from './DraftProgress';
+import { PathReplacementNotice } from './PathReplacementNotice';
+import { RootList } from './RootList';
+import { StartOverButton } from './StartOverButton';
+import { useAssessmentState } from './useAssessmentState';
+
+const STAGE_ACTIONS = {
+  idle: { label: 'Start', route: 'Question' },
+  draft: { label: 'Resume', route: 'Question' },
+  writing: { label: 'See progress', route: 'Generating' },
+  failed: { label: 'Resume', route: 'Generating' },
+  flagged: { label: 'Resume', route: 'Generating' },
+} as const;
+
+export function AssessmentIntroScreen() {
+  const navigation = useAppNavigation();
+  const state = useAssessmentState();
+
+  return (
+    <Screen
+      onClose={navigation.goBack}
+      hero={<RootScene height={160} />}
+      overline="About 15 minutes"
+      title="Start with your roots"
+      footer={state && <IntroFooter stage={state.stage} />}
+    >
+      <PathReplacementNotice />
+      {state?.draft && <DraftProgress draft={state.draft} />}
+      <Text color="textSecondary">
+        {QUESTIONS.length} questions on six parts of life, in your own words. You get a free written
+        report, with no score and no type.
+      </Text>
+      <RootList />
+    </Screen>
+  );
+}
+
+function IntroFooter({ stage }: { stage: AssessmentStage }) {
+  const navigation = useAppNavigation();
+  const { label, route } = STAGE_ACTIONS[stage];
+  const canStartOver = stage !== 'idle' && stage !== 'writing';
+
+  return (
+    <>
+      <Row isWrapping>
+        {canStartOver && <StartOverButton variant="secondary" />}
+        <Button
+          label={label}
+          isFlexible
+          onPress={() => {
+            navigation.replace(route);
+          }}
+        />
+      </Row>
+      <Text variant="caption" color="textMuted" align="center">
+        Understory is not therapy, diagnosis or professional care.
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { FailedView } from './FailedView';
+import { FlaggedView } from './FlaggedView';
+import { useAssessmentState } from './useAssessmentState';
+import { useReportRequest } from './useReportRequest';
+import { WritingView } from './WritingView';
+
+export function GeneratingScreen() {
+  const navigation = useAppNavigation();
+  const state = useAssessmentState();
+  const { requestReport, errorMessage } = useReportRequest();
+  const reportId = state?.stage === 'idle' ? state.reportId : null;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (reportId) navigation.replace('Report', { reportId });
+    }, [navigation, reportId]),
+  );
+
+  if (!state?.draft || state.stage === 'writing') return <WritingView />;
+
+  const { draft } = state;
+  if (state.stage === 'flagged') {
+    return <FlaggedView draft={draft} flaggedQuestionIds={state.flaggedQuestionIds} />;
+  }
+  return (
+    <FailedView
+      draft={draft}
+      causeMessage={errorMessage}
+      onRetry={() => void requestReport(draft)}
+    />
+  );
+}
