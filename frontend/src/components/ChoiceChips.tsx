@@ -17,6 +17,8 @@ interface ChoiceChipsProps<Value> {
   options: readonly ChoiceOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** Share the width of the row, which also fits more options on a narrow one. */
+  isFlexible?: boolean;
 }
 
 /** A wrapping group of single-choice options. */
@@ -25,6 +27,7 @@ export function ChoiceChips<Value extends string | number>({
   options,
   value,
   onChange,
+  isFlexible = false,
 }: ChoiceChipsProps<Value>): ReactElement {
   const styles = useStyles();
 
@@ -40,7 +43,11 @@ export function ChoiceChips<Value extends string | number>({
             onPress={() => {
               onChange(option.value);
             }}
-            style={[styles.chip, isSelected && styles.selectedChip]}
+            style={[
+              styles.chip,
+              isFlexible && styles.flexibleChip,
+              isSelected && styles.selectedChip,
+            ]}
           >
             <Text variant="label" color={isSelected ? 'onAccent' : 'text'} align="center">
               {option.label}
@@ -61,5 +68,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.hero,
     backgroundColor: colors.control,
   },
+  flexibleChip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   selectedChip: { backgroundColor: colors.accent },
 }));
