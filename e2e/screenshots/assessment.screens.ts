@@ -62,6 +62,8 @@ test('replacing a path', async ({ page, device, startSignedIn, capture }) => {
   await capture('assessment-intro-replace');
 
   await answerQuestions(page);
+  await capture('assessment-submit-replace');
+
   await device.goOffline();
   await expect(page.getByText('Connect to get your report.')).toBeVisible();
   await capture('assessment-submit-offline');
@@ -110,10 +112,10 @@ test('flagged', async ({ page, device, createAccount, capture }) => {
   const account = await createAccount('new');
   await submitThroughApi(account, CRISIS_ANSWER_TEXTS);
   await device.start(account);
-  await expect(page.getByRole('button', { name: 'Open assessment' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'See support' })).toBeVisible();
   await capture('assessment-card-flagged');
 
-  await page.getByRole('button', { name: 'Open assessment' }).click();
+  await page.getByRole('button', { name: 'See support' }).click();
   await expect(page.getByRole('button', { name: 'Find support now' })).toBeVisible();
   await capture('assessment-flagged');
 });

@@ -4,6 +4,7 @@ import { useNavigationTheme } from '../design/useNavigationTheme';
 import { AssessmentIntroScreen } from '../features/Assessment/AssessmentIntroScreen';
 import { GeneratingScreen } from '../features/Assessment/GeneratingScreen';
 import { QuestionScreen } from '../features/Assessment/QuestionScreen';
+import { ReportWatcher } from '../features/Assessment/ReportWatcher';
 import { useLaunchRoute } from '../features/Assessment/useLaunchRoute';
 import { ConsentSheet } from '../features/Consent/ConsentSheet';
 import { ContentReportScreen } from '../features/ContentReport/ContentReportScreen';
@@ -16,12 +17,12 @@ import { PathStartScreen } from '../features/Path/PathStartScreen';
 import { TaskDetailScreen } from '../features/Path/TaskDetailScreen';
 import { PaywallScreen } from '../features/Paywall/PaywallScreen';
 import { DeleteAccountScreen } from '../features/Profile/DeleteAccountScreen';
-import { ProfileScreen } from '../features/Profile/ProfileScreen';
 import { PastReportsScreen } from '../features/Report/PastReportsScreen';
 import { ReportComparisonScreen } from '../features/Report/ReportComparisonScreen';
 import { ReportScreen } from '../features/Report/ReportScreen';
 import { SupportScreen } from '../features/Support/SupportScreen';
 import { UnsyncedChangesScreen } from '../features/Sync/UnsyncedChangesScreen';
+import { ProfileRoute } from './ProfileRoute';
 import { COVER_OPTIONS, renderStackScreen, Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -57,13 +58,14 @@ export function SignedInNavigator() {
           options={COVER_OPTIONS}
         />
         <Stack.Screen name="Paywall" component={PaywallScreen} options={COVER_OPTIONS} />
-        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="Profile" component={ProfileRoute} />
         <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="Support" component={SupportScreen} />
         <Stack.Screen name="Legal" component={LegalScreen} />
       </Stack.Navigator>
       <ConsentSheet />
+      <ReportWatcher />
     </NavigationContainer>
   );
 }

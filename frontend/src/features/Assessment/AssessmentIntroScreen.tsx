@@ -1,16 +1,18 @@
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { RootScene } from '../../components/RootScene';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { AssessmentStage } from '../../domain/assessmentStage';
 import { QUESTIONS } from '../../domain/questions';
+import { NOT_THERAPY_NOTICE } from '../../domain/support';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { DraftProgress } from './DraftProgress';
-import { PathReplacementNotice } from './PathReplacementNotice';
 import { RootList } from './RootList';
 import { StartOverButton } from './StartOverButton';
 import { useAssessmentState } from './useAssessmentState';
+import { usePathReplacementMessage } from './usePathReplacementMessage';
 
 const STAGE_ACTIONS = {
   idle: { label: 'Start', route: 'Question' },
@@ -23,6 +25,7 @@ const STAGE_ACTIONS = {
 export function AssessmentIntroScreen() {
   const navigation = useAppNavigation();
   const state = useAssessmentState();
+  const replacementMessage = usePathReplacementMessage();
 
   return (
     <Screen
@@ -32,7 +35,7 @@ export function AssessmentIntroScreen() {
       title="Start with your roots"
       footer={state && <IntroFooter stage={state.stage} />}
     >
-      <PathReplacementNotice />
+      {replacementMessage && <Notice message={replacementMessage} />}
       {state?.draft && <DraftProgress draft={state.draft} />}
       <Text color="textSecondary">
         {QUESTIONS.length} questions on six parts of life, in your own words. You get a free written
@@ -61,7 +64,7 @@ function IntroFooter({ stage }: { stage: AssessmentStage }) {
         />
       </Row>
       <Text variant="caption" color="textMuted" align="center">
-        Understory is not therapy, diagnosis or professional care.
+        {NOT_THERAPY_NOTICE}
       </Text>
     </>
   );

@@ -8,7 +8,7 @@ import type { AssessmentDraft } from '../../domain/assessmentDraft';
 import { LAST_QUESTION_INDEX } from '../../domain/questions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useDeviceState';
-import { ConnectionHint } from './ConnectionHint';
+import { ConnectionHint } from './FooterHint';
 import { FAILURE_MESSAGE } from './stageContent';
 import { useReopenAnswer } from './useReopenAnswer';
 

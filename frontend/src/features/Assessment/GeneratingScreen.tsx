@@ -13,14 +13,17 @@ export function GeneratingScreen() {
   const state = useAssessmentState();
   const { requestReport, errorMessage } = useReportRequest();
   const reportId = state?.stage === 'idle' ? state.reportId : null;
+  // True when the job ended while the draft held edits that it never read.
+  const hasUnsentEdits = state?.stage === 'draft';
 
   useFocusEffect(
     useCallback(() => {
       if (reportId) navigation.replace('Report', { reportId });
-    }, [navigation, reportId]),
+      else if (hasUnsentEdits) navigation.replace('Question');
+    }, [navigation, reportId, hasUnsentEdits]),
   );
 
-  if (!state?.draft || state.stage === 'writing') return <WritingView />;
+  if (!state?.draft || state.stage === 'writing' || hasUnsentEdits) return <WritingView />;
 
   const { draft } = state;
   if (state.stage === 'flagged') {

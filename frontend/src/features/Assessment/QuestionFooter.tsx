@@ -1,14 +1,17 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Info from 'lucide-react-native/icons/info';
 
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { useIsOnline } from '../../hooks/useDeviceState';
-import { ConnectionHint } from './ConnectionHint';
+import { ConnectionHint, FooterHint } from './FooterHint';
 import { useAndroidBack } from './useAndroidBack';
 import type { AnswerForm } from './useAnswerForm';
+import { usePathReplacementMessage } from './usePathReplacementMessage';
 
 export function QuestionFooter({ form }: { form: AnswerForm }) {
   const isOnline = useIsOnline();
+  const replacementMessage = usePathReplacementMessage();
   const { questionIndex, isLastQuestion, isSubmitting } = form;
   const isSubmitDisabled = isLastQuestion && !isOnline;
 
@@ -21,6 +24,9 @@ export function QuestionFooter({ form }: { form: AnswerForm }) {
   return (
     <>
       {isSubmitDisabled && <ConnectionHint />}
+      {isLastQuestion && isOnline && replacementMessage && (
+        <FooterHint icon={Info} message={replacementMessage} />
+      )}
       <Row isWrapping>
         {questionIndex > 0 && (
           <Button

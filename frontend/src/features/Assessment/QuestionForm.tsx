@@ -12,7 +12,6 @@ import { LAST_QUESTION_INDEX } from '../../domain/questions';
 import { MAX_LENGTHS } from '../../domain/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { PathReplacementNotice } from './PathReplacementNotice';
 import { QuestionFooter } from './QuestionFooter';
 import { QuestionCounter, QuestionProgressBar } from './QuestionProgress';
 import { QuestionPrompt } from './QuestionPrompt';
@@ -51,7 +50,6 @@ export function QuestionForm({ initialDraft }: { initialDraft: AssessmentDraft |
       footer={<QuestionFooter form={form} />}
       scrollRef={scrollRef}
     >
-      {form.isLastQuestion && <PathReplacementNotice />}
       <QuestionPrompt questionIndex={questionIndex} />
       <TextField
         // A new input for each question, so that undo and autocorrect cannot carry text across.

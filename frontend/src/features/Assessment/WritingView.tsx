@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { TypingIndicator } from '../../components/TypingIndicator';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useDeviceState';
-import { ConnectionHint } from './ConnectionHint';
+import { ConnectionHint } from './FooterHint';
 
 const SCENE_HEIGHT_RATIO = 0.46;
 
@@ -29,8 +29,7 @@ export function WritingView() {
           Writing your report
         </Text>
         <Text color="textSecondary" align="center">
-          Wren, your AI guide, is reading what you wrote. You can leave, and the report will be on
-          Home when it is ready.
+          Wren is reading what you wrote. If you leave, it will be on Home.
         </Text>
         <Stack align="center">{isOnline ? <TypingIndicator /> : <ConnectionHint />}</Stack>
       </Stack>

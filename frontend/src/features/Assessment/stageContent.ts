@@ -55,7 +55,7 @@ export const STAGE_CONTENT: Record<AssessmentStage | 'unread', StageContent> = {
     card: {
       title: 'Support comes first',
       message: 'Your answers are saved. Come back to them whenever you are ready.',
-      actionLabel: 'Open assessment',
+      actionLabel: 'See support',
     },
     tile: { title: 'New assessment', message: 'Support comes first. Your answers are saved.' },
   },

@@ -14,8 +14,8 @@ export function ConsentNotice({ providerName }: { providerName: string }) {
     <Stack gap="lg">
       <NoticeItem
         icon={Bird}
-        title="Wren is an AI"
-        detail="Not a person or a therapist, and it can be wrong."
+        title="Wren, your guide, is an AI"
+        detail="It is not a person or a therapist, and it can get things wrong."
       />
       <NoticeItem
         icon={Send}
@@ -24,13 +24,13 @@ export function ConsentNotice({ providerName }: { providerName: string }) {
       />
       <NoticeItem
         icon={NotebookPen}
-        title="Your journal stays out of it"
-        detail="An entry is sent only when you press Reflect."
+        title="Your journal, only when you ask"
+        detail="An entry is sent when you press Reflect, and at no other time."
       />
       <NoticeItem
         icon={UserRound}
         title="For adults, and up to you"
-        detail="By agreeing, you confirm you are 18 or older. You can withdraw at any time in Profile."
+        detail="Agreeing confirms you are 18 or older. You can withdraw in Profile."
       />
     </Stack>
   );

@@ -13,19 +13,19 @@ import { useRows } from '../../hooks/useRows';
 export type ReportQuote = NonNullable<Row<'report'>['keyGapQuote']>;
 
 interface AnswerSheetProps {
+  isOpen: boolean;
   assessmentId: string;
-  /** The sheet is open while this is set. */
   quote: ReportQuote | null;
   onClose: () => void;
 }
 
 /** Shows the answer that quote came from, with the quote marked. */
-export function AnswerSheet({ assessmentId, quote, onClose }: AnswerSheetProps) {
+export function AnswerSheet({ isOpen, assessmentId, quote, onClose }: AnswerSheetProps) {
   const answers = useRows('answer', { group: assessmentId });
   const answer = answers?.find(({ questionId }) => questionId === quote?.questionId);
 
   return (
-    <Sheet isOpen={quote !== null} title="What you wrote" onClose={onClose}>
+    <Sheet isOpen={isOpen} title="What you wrote" onClose={onClose}>
       {quote && answer ? (
         <MarkedAnswer answer={answer} quoteText={quote.text} />
       ) : (

@@ -1,61 +1,53 @@
-import { Button } from '../../components/Button';
-import { CharacterCount } from '../../components/CharacterCount';
-import { Row } from '../../components/Row';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
+import { LimitedTextField } from '../../components/LimitedTextField';
 import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
-import { UnsavedTextDialog } from '../../components/UnsavedTextDialog';
 import { SECTION_NAMES } from '../../domain/reportSections';
 import { MAX_LENGTHS } from '../../domain/text';
+import { useSaveChange } from '../../hooks/useSaveChange';
 import { type CorrectionTarget, useCorrectionForm } from './useCorrectionForm';
 
 interface CorrectionSheetProps {
-  /** The sheet is open while this is set. */
-  target: CorrectionTarget | null;
+  isOpen: boolean;
+  target: CorrectionTarget;
   onClose: () => void;
 }
 
-export function CorrectionSheet({ target, onClose }: CorrectionSheetProps) {
+export function CorrectionSheet({ isOpen, target, onClose }: CorrectionSheetProps) {
+  const saveChange = useSaveChange();
   const form = useCorrectionForm(target, onClose);
+  const { section, correction } = target;
+  const deletePrompt = correction && {
+    title: 'Remove your correction?',
+    message: 'Wren will go by the report as it was written.',
+    confirmLabel: 'Remove correction',
+    onConfirm: () =>
+      void saveChange({ entity: 'reportCorrection', id: correction.id, fields: null }),
+  };
 
   return (
-    <>
-      <Sheet
-        isOpen={target !== null && !form.discardDialog.isOpen}
-        title={target ? SECTION_NAMES[target.section] : ''}
-        canSwipeToClose={!form.hasUnsavedText}
-        onClose={form.requestClose}
-      >
-        <Text color="textSecondary">
-          You know yourself best. Wren keeps your correction in mind when you talk.
-        </Text>
-        <TextField
-          label="What would you change?"
-          multiline
-          autoFocus
-          value={form.text}
-          error={form.errorMessage}
-          onChangeText={form.updateText}
-          footer={<CharacterCount text={form.text} limit={MAX_LENGTHS.correction} />}
-        />
-        <Row isWrapping>
-          {target?.correction && (
-            <Button
-              label="Remove"
-              variant="secondary"
-              isDisabled={form.isSaving}
-              onPress={form.deleteCorrection}
-            />
-          )}
-          <Button
-            label="Save correction"
-            isFlexible
-            isLoading={form.isSaving}
-            onPress={form.saveCorrection}
-          />
-        </Row>
-      </Sheet>
-      <UnsavedTextDialog {...form.discardDialog} />
-    </>
+    <FormSheet
+      isOpen={isOpen}
+      title={SECTION_NAMES[section]}
+      submitLabel="Save correction"
+      form={form}
+      deletePrompt={deletePrompt}
+      onClose={onClose}
+    >
+      <Text color="textSecondary">
+        You know yourself best. Wren keeps your correction in mind when you talk.
+      </Text>
+      <LimitedTextField
+        label="What would you change?"
+        multiline
+        autoFocus
+        returnKeyType="default"
+        value={form.values.text}
+        error={form.errors?.text}
+        limit={MAX_LENGTHS.correction}
+        onChangeText={(text) => {
+          form.updateValues({ text });
+        }}
+      />
+    </FormSheet>
   );
 }

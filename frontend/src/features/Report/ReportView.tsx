@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import type { Row } from '../../api/types';
 import { Button } from '../../components/Button';
 import { ReportThisLink } from '../../components/ReportThisLink';
@@ -9,7 +7,9 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { type ReportSection, SUMMARY_SECTIONS } from '../../domain/reportSections';
 import { ROOTS } from '../../domain/roots';
+import { NOT_THERAPY_NOTICE } from '../../domain/support';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSheetState } from '../../hooks/useSheetState';
 import { AnswerSheet, type ReportQuote } from './AnswerSheet';
 import { ComparisonCard } from './ComparisonCard';
 import { CorrectionSheet } from './CorrectionSheet';
@@ -23,12 +23,16 @@ import { type PathAction, usePathAction } from './usePathAction';
 export function ReportView({ report }: { report: Row<'report'> }) {
   const navigation = useAppNavigation();
   const pathAction = usePathAction(report.id);
-  const [openQuote, setOpenQuote] = useState<ReportQuote | null>(null);
-  const [correctionTarget, setCorrectionTarget] = useState<CorrectionTarget | null>(null);
+  const answerSheet = useSheetState<ReportQuote>();
+  const correctionSheet = useSheetState<CorrectionTarget>();
 
   function renderCorrections(section: ReportSection) {
     return (
-      <SectionCorrections reportId={report.id} section={section} onEdit={setCorrectionTarget} />
+      <SectionCorrections
+        reportId={report.id}
+        section={section}
+        onEdit={correctionSheet.openSheet}
+      />
     );
   }
 
@@ -39,7 +43,12 @@ export function ReportView({ report }: { report: Row<'report'> }) {
       footer={pathAction && <PathFooter {...pathAction} />}
     >
       {SUMMARY_SECTIONS.map((section) => (
-        <SummaryBlock key={section} report={report} section={section} onOpenQuote={setOpenQuote}>
+        <SummaryBlock
+          key={section}
+          report={report}
+          section={section}
+          onOpenQuote={answerSheet.openSheet}
+        >
           {renderCorrections(section)}
         </SummaryBlock>
       ))}
@@ -54,8 +63,7 @@ export function ReportView({ report }: { report: Row<'report'> }) {
       </Stack>
       <Stack gap="none">
         <Text variant="caption" color="textMuted">
-          Written by Wren, an AI, from your answers. Understory is not therapy, diagnosis or
-          professional care.
+          Written by Wren, an AI, from your answers. {NOT_THERAPY_NOTICE}
         </Text>
         <ReportThisLink
           onPress={() => {
@@ -64,18 +72,19 @@ export function ReportView({ report }: { report: Row<'report'> }) {
         />
       </Stack>
       <AnswerSheet
+        isOpen={answerSheet.isOpen}
         assessmentId={report.assessmentId}
-        quote={openQuote}
-        onClose={() => {
-          setOpenQuote(null);
-        }}
+        quote={answerSheet.item}
+        onClose={answerSheet.closeSheet}
       />
-      <CorrectionSheet
-        target={correctionTarget}
-        onClose={() => {
-          setCorrectionTarget(null);
-        }}
-      />
+      {correctionSheet.item && (
+        <CorrectionSheet
+          key={correctionSheet.openCount}
+          isOpen={correctionSheet.isOpen}
+          target={correctionSheet.item}
+          onClose={correctionSheet.closeSheet}
+        />
+      )}
     </Screen>
   );
 }

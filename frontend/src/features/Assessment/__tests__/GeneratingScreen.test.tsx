@@ -36,6 +36,18 @@ describe('writing', () => {
     ]);
   });
 
+  test('returns to the questions when the report did not read the latest edits', async () => {
+    const draft = buildDraft({ answerTexts: { purpose_1: 'Text written after submitting.' } });
+    const { receiveRows, navigations } = await renderWithFakes(<GeneratingScreen />, {
+      ...WRITING_OPTIONS,
+      drafts: { [DRAFT_KEY.name]: draft },
+    });
+
+    await receiveRows(REPORT_ROWS);
+
+    expect(navigations).toMatchObject([{ type: 'REPLACE', name: 'Question' }]);
+  });
+
   test('shows the failure message when the job fails', async () => {
     const { receiveRows } = await renderWithFakes(<GeneratingScreen />, WRITING_OPTIONS);
 

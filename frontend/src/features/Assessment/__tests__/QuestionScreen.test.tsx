@@ -16,8 +16,6 @@ import { buildPath, buildUser } from '../../../testing/rowBuilders';
 import { QuestionScreen } from '../QuestionScreen';
 import { DRAFT_KEY } from '../storedKeys';
 
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
-
 function renderDraft(
   changes: Partial<AssessmentDraft> = {},
   options: Parameters<typeof renderWithFakes>[1] = {},
@@ -78,11 +76,13 @@ describe('answering', () => {
     expect(screen.getByDisplayValue('This is my answer to question 4.')).toBeOnTheScreen();
   });
 
-  testOnAndroid('the system Back shows the previous answer', async () => {
+  test('Android Back shows the previous answer', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderDraft({ questionIndex: 4 });
+    platform.restore();
 
-    act(() => void addListener.mock.lastCall?.[1]());
+    act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
     await waitForIdle();
 
     expect(screen.getByDisplayValue('This is my answer to question 4.')).toBeOnTheScreen();
@@ -165,7 +165,7 @@ describe('submitting', () => {
   test('the last question says that the active path will be replaced', async () => {
     await renderDraft({}, { rows: [buildPath()] });
 
-    expect(screen.getByText(/will replace your current 30-day path/)).toBeOnTheScreen();
+    expect(screen.getByText(/will replace your current path/)).toBeOnTheScreen();
   });
 
   test('text edited after its report arrived is sent as a new assessment', async () => {

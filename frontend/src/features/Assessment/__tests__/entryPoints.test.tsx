@@ -52,7 +52,7 @@ describe('Assessment intro', () => {
   test('says that a running path will be replaced', async () => {
     await renderWithFakes(<AssessmentIntroScreen />, { rows: [buildPath()] });
 
-    expect(screen.getByText(/will replace your current 30-day path/)).toBeOnTheScreen();
+    expect(screen.getByText(/will replace your current path/)).toBeOnTheScreen();
   });
 
   test('omits the replacement notice after day 30', async () => {
@@ -93,7 +93,7 @@ describe('Home', () => {
     ['Start assessment', 'AssessmentIntro', {}],
     ['Resume', 'Question', { drafts }],
     ['See progress', 'Generating', { rows: buildAssessmentWithAnswers({ status: 'submitted' }) }],
-    ['Open assessment', 'Generating', { rows: buildAssessmentWithAnswers({ status: 'flagged' }) }],
+    ['See support', 'Generating', { rows: buildAssessmentWithAnswers({ status: 'flagged' }) }],
   ])('the card button "%s" opens %s', async (name, expectedRoute, options) => {
     const { user, navigations } = await renderWithFakes(<AssessmentCard />, options);
 

@@ -138,11 +138,12 @@ describe('corrections', () => {
     ]);
   });
 
-  test('Remove deletes the correction', async () => {
+  test('a confirmed removal deletes the correction', async () => {
     const { api } = await renderReport([buildCorrection()]);
     await pressButton(/Your correction/);
+    await pressButton('Remove correction');
 
-    await pressButton('Remove');
+    await pressButton('Remove correction');
 
     expect(api.listRows('reportCorrection')).toEqual([]);
   });
