@@ -16,11 +16,14 @@ type SendRequest = (api: AccountApi) => Promise<{ rows: ServerRow[] }>;
 export type ActionOutcome =
   | { status: 'sent'; rows: ServerRow[] }
   /** declined: the member did not agree to the AI notice. locked: the Paywall was opened. */
-  | { status: 'declined' | 'locked' | 'failed' };
+  | { status: 'declined' | 'locked' }
+  | { status: 'failed'; error: unknown };
 
 interface ActionOptions {
   /** Asks for AI consent first, unless the member has given it. */
   usesAi?: boolean;
+  /** Asks only after the server requires consent, so that a crisis text is answered without it. */
+  defersConsent?: boolean;
   /** Pushes the queue first, for a request that reads the member's latest changes. */
   syncsFirst?: boolean;
   paywallReason?: PaywallReason;
@@ -50,7 +53,12 @@ export function useConsentPrompt(): () => Promise<boolean> {
 }
 
 export function useServerAction(options: ActionOptions = {}): ServerAction {
-  const { usesAi = false, syncsFirst = false, paywallReason = 'general' } = options;
+  const {
+    usesAi = false,
+    defersConsent = false,
+    syncsFirst = false,
+    paywallReason = 'general',
+  } = options;
   const account = useAccount();
   const { crashReporter } = useRuntime().services;
   const navigation = useAppNavigation();
@@ -59,7 +67,7 @@ export function useServerAction(options: ActionOptions = {}): ServerAction {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function sendAndStore(sendRequest: SendRequest): Promise<ActionOutcome> {
-    if (usesAi) {
+    if (usesAi && !defersConsent) {
       const user = await readRow(account.database.orm, 'user', account.userId);
       if (!user?.aiConsent && !(await promptForConsent())) return { status: 'declined' };
     }
@@ -69,6 +77,15 @@ export function useServerAction(options: ActionOptions = {}): ServerAction {
     const { rows } = await sendRequest(account.api);
     await account.storeRows(rows);
     return { status: 'sent', rows };
+  }
+
+  async function sendWithDeferredConsent(sendRequest: SendRequest): Promise<ActionOutcome> {
+    try {
+      return await sendAndStore(sendRequest);
+    } catch (error) {
+      if (getErrorCode(error) !== 'ai_consent_required') throw error;
+      return (await promptForConsent()) ? sendAndStore(sendRequest) : { status: 'declined' };
+    }
   }
 
   function handleError(error: unknown): ActionOutcome {
@@ -81,13 +98,14 @@ export function useServerAction(options: ActionOptions = {}): ServerAction {
     const operation = usesAi ? 'ai' : 'request';
     crashReporter.reportError(error, { operation, code: getErrorCode(error) });
     setErrorMessage(getErrorMessage(error));
-    return { status: 'failed' };
+    return { status: 'failed', error };
   }
 
   async function runAction(sendRequest: SendRequest): Promise<ActionOutcome> {
     setIsPending(true);
     setErrorMessage(null);
-    const outcome = await sendAndStore(sendRequest).catch(handleError);
+    const send = defersConsent ? sendWithDeferredConsent : sendAndStore;
+    const outcome = await send(sendRequest).catch(handleError);
     setIsPending(false);
     return outcome;
   }
