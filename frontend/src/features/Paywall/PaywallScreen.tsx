@@ -1,0 +1,62 @@
+import { useWindowDimensions } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { RootScene } from '../../components/RootScene';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsOnline } from '../../hooks/useDeviceState';
+import { useIsSubscribed } from '../../hooks/useUser';
+import { BenefitList } from './BenefitList';
+import { PaywallLinks } from './PaywallLinks';
+import { PlanList } from './PlanList';
+import { PurchaseActions } from './PurchaseActions';
+import { PurchaseStatus } from './PurchaseStatus';
+import { SubscriptionSummary } from './SubscriptionSummary';
+import { usePaywallTitle } from './usePaywallTitle';
+import { usePlans } from './usePlans';
+import { usePurchase } from './usePurchase';
+
+const HERO_HEIGHT_RATIO = 0.19;
+// Above this scale a sticky footer would leave a small phone no room for the plans.
+const MAX_STICKY_FOOTER_FONT_SCALE = 1.4;
+
+export function PaywallScreen() {
+  const navigation = useAppNavigation();
+  const { height, fontScale } = useWindowDimensions();
+  const title = usePaywallTitle();
+  const selection = usePlans();
+  const purchase = usePurchase();
+  const isOnline = useIsOnline();
+  const isSubscribed = useIsSubscribed() === true && !purchase.activeOperation;
+  const hasStickyFooter = fontScale <= MAX_STICKY_FOOTER_FONT_SCALE;
+
+  const actions = isSubscribed ? (
+    <Stack gap="none">
+      <Button label="Continue" onPress={navigation.goBack} />
+      <PaywallLinks />
+    </Stack>
+  ) : (
+    <Stack gap="sm">
+      <PurchaseStatus notice={purchase.notice} />
+      <Stack gap="none">
+        <PurchaseActions plan={selection.selectedPlan} purchase={purchase} />
+        <PaywallLinks onRestore={isOnline ? purchase.restorePurchase : undefined} />
+      </Stack>
+    </Stack>
+  );
+
+  return (
+    <Screen
+      title={isSubscribed ? "You're subscribed" : title}
+      hero={<RootScene height={height * HERO_HEIGHT_RATIO} />}
+      gap="xl"
+      footer={hasStickyFooter && actions}
+      onClose={navigation.goBack}
+    >
+      <BenefitList />
+      {isSubscribed ? <SubscriptionSummary /> : <PlanList selection={selection} />}
+      {!hasStickyFooter && actions}
+    </Screen>
+  );
+}
