@@ -1,0 +1,48 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { WrenAvatar } from '../../components/WrenAvatar';
+import { createStyles } from '../../design/createStyles';
+import { SCREEN_GUTTER, SPACING } from '../../design/tokens';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+// The header never scrolls, so larger text would leave the thread no room above the keyboard.
+const MAX_FONT_SCALE = 1.3;
+
+export function GuideHeader() {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+
+  return (
+    <Row style={styles.header}>
+      <WrenAvatar />
+      <Stack gap="none" isFlexible>
+        <Text variant="heading" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          Wren
+        </Text>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          Your AI guide, not a person or a therapist
+        </Text>
+      </Stack>
+      <IconButton
+        icon={LifeBuoy}
+        label="Get support"
+        onPress={() => {
+          navigation.navigate('Support');
+        }}
+      />
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: {
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+}));
