@@ -1,15 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../design/tokens';
+import { useIsCompactWindow } from '../design/useIsCompactWindow';
 import { Button } from './Button';
 import { Entrance } from './Entrance';
 import { RootEmblem } from './RootEmblem';
 import { Stack } from './Stack';
 import { Text } from './Text';
-
-const COMPACT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   title: string;
@@ -28,11 +27,11 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const isCompact = useIsCompactWindow();
 
   return (
     <Entrance style={styles.container}>
-      {illustration ?? <RootEmblem size={height < COMPACT_WINDOW_HEIGHT ? 120 : 192} />}
+      {illustration ?? <RootEmblem size={isCompact ? 120 : 192} />}
       <Stack gap="sm" style={styles.text}>
         <Text variant="title" role="heading" align="center">
           {title}

@@ -45,3 +45,7 @@ export function getDayState(
 export function isDayLocked(state: DayState): boolean {
   return state === 'lockedByDate' || state === 'lockedBySubscription';
 }
+
+export function countDays(days: { state: DayState }[], state: DayState): number {
+  return days.filter((day) => day.state === state).length;
+}

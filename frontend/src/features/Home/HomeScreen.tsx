@@ -29,6 +29,7 @@ export function HomeScreen({ assessmentCard, tiles, children }: HomeScreenProps)
     <Screen
       overline={formatLongDate(today, today)}
       title={greeting}
+      gap="xl"
       titleTrailing={
         <IconButton
           icon={UserRound}

@@ -4,6 +4,7 @@ import { RootScene } from '../../components/RootScene';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { UnsavedTextDialog } from '../../components/UnsavedTextDialog';
+import { useIsCompactWindow } from '../../design/useIsCompactWindow';
 import { ROOT_NAMES } from '../../domain/roots';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useDeviceState';
@@ -23,6 +24,7 @@ export function PathStartScreen() {
   const navigation = useAppNavigation();
   const { reportId } = useRouteParams<'PathStart'>();
   const focusRoot = useRow('report', reportId)?.focusRoot;
+  const isCompact = useIsCompactWindow();
   const isOnline = useIsOnline();
   const isSubscribed = useIsSubscribed();
   const { values, isValid, isStarting, errorMessage, leaveGuard, updateValues, startPath } =
@@ -31,9 +33,10 @@ export function PathStartScreen() {
   return (
     <Screen
       onBack={navigation.goBack}
-      hero={<RootScene height={150} focusRoot={focusRoot} />}
+      hero={isCompact ? undefined : <RootScene height={190} focusRoot={focusRoot} />}
       overline={focusRoot ? `30 days · ${ROOT_NAMES[focusRoot]}` : '30 days'}
       title={CUE_QUESTION}
+      titleVariant={isCompact ? 'title' : 'display'}
       footer={
         <>
           {errorMessage !== null && isOnline && <FieldError message={errorMessage} />}

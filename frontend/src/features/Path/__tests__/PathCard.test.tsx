@@ -1,18 +1,16 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { getLocalInstant } from '../../../domain/calendarDate';
-import { type RenderResult, renderWithFakes, waitForIdle } from '../../../testing/renderWithFakes';
+import { renderWithFakes } from '../../../testing/renderWithFakes';
 import { buildPathWithTasks, buildReport, TODAY } from '../../../testing/rowBuilders';
 import { PathCard } from '../PathCard';
-import { buildPathOnDay, DONE_YESTERDAY, findTask, pressButton, SUBSCRIBER } from './pathFixtures';
-
-async function resumeAt({ services }: RenderResult, date: string, time: string): Promise<void> {
-  act(() => {
-    services.clock.setCurrentTime(getLocalInstant(date, time));
-    services.appLifecycle.setState('active');
-  });
-  await waitForIdle();
-}
+import {
+  buildPathOnDay,
+  DONE_YESTERDAY,
+  findTask,
+  pressButton,
+  resumeAt,
+  SUBSCRIBER,
+} from './pathFixtures';
 
 test('a report without an active path leads to the path start', async () => {
   const rows = [...buildPathWithTasks({ status: 'replaced' }), buildReport({ id: 'report-2' })];

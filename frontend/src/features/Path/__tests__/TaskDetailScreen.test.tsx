@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderWithFakes, waitForIdle } from '../../../testing/renderWithFakes';
 import { TODAY } from '../../../testing/rowBuilders';
 import { TaskDetailScreen } from '../TaskDetailScreen';
-import { buildPathOnDay, DONE_YESTERDAY, findTask, pressButton } from './pathFixtures';
+import { buildPathOnDay, DONE_YESTERDAY, findTask, pressButton, resumeAt } from './pathFixtures';
 
 function renderTask(dayNumber: number, rows: ReturnType<typeof buildPathOnDay>) {
   return renderWithFakes(<TaskDetailScreen />, {
@@ -61,6 +61,14 @@ test('the suggested two-minute version can be declined', async () => {
   await pressButton(user, 'Show full task');
 
   expect(screen.getByText('One date is saved.')).toBeOnTheScreen();
+});
+
+test('the suggested version stays on screen across midnight', async () => {
+  const result = await renderTask(3, buildPathOnDay(3));
+
+  await resumeAt(result, '2027-03-11', '00:01');
+
+  expect(screen.getByText('Find one payment date.')).toBeOnTheScreen();
 });
 
 test('one tap rates a done task', async () => {

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Row } from '../../../api/types';
-import { addDays } from '../../../domain/calendarDate';
+import { addDays, getLocalInstant } from '../../../domain/calendarDate';
 import { type RenderResult, waitForIdle } from '../../../testing/renderWithFakes';
 import {
   buildPathWithTasks,
@@ -22,6 +22,18 @@ export function buildPathOnDay(
   changesByDay: Record<number, Partial<Row<'dayTask'>>> = {},
 ) {
   return buildPathWithTasks({ startDate: addDays(TODAY, 1 - dayNumber) }, changesByDay);
+}
+
+export async function resumeAt(
+  { services }: RenderResult,
+  date: string,
+  time: string,
+): Promise<void> {
+  act(() => {
+    services.clock.setCurrentTime(getLocalInstant(date, time));
+    services.appLifecycle.setState('active');
+  });
+  await waitForIdle();
 }
 
 export function findTask(api: RenderResult['api'], dayNumber: number) {

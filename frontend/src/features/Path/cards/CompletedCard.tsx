@@ -1,4 +1,5 @@
 import { Button } from '../../../components/Button';
+import { countDays } from '../../../domain/pathDays';
 import { formatTaskCount } from '../../../domain/pathLabels';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { PathProgress } from '../usePathProgress';
@@ -6,7 +7,7 @@ import { HeroCard, HeroMessage } from './HeroCard';
 
 export function CompletedCard({ progress: { path, days } }: { progress: PathProgress }) {
   const navigation = useAppNavigation();
-  const doneCount = days.filter(({ state }) => state === 'done').length;
+  const doneCount = countDays(days, 'done');
   const summary = doneCount > 0 ? `You did ${formatTaskCount(doneCount)}. ` : '';
 
   return (

@@ -1,10 +1,13 @@
+import { StyleSheet } from 'react-native';
+
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Divider';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { TextLink } from '../../../components/TextLink';
-import { formatDayLabel } from '../../../domain/pathLabels';
+import { SPACING } from '../../../design/tokens';
+import { countDays, PATH_DAY_COUNT } from '../../../domain/pathDays';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { CompletionSummary } from '../task/CompletionSummary';
 import { useOpenDay } from '../useOpenDay';
@@ -22,9 +25,12 @@ export function DoneCard({ progress, day }: DayCardProps) {
   const nextDay = progress.days.find(({ dayNumber }) => dayNumber === day.dayNumber + 1);
 
   return (
-    <HeroCard root={day.root} label={formatDayLabel(day.dayNumber)}>
+    <HeroCard
+      root={day.root}
+      label={`${countDays(progress.days, 'done')} of ${PATH_DAY_COUNT} done`}
+    >
       <CompletionSummary day={day} detail={day.title} />
-      <Row>
+      <Row style={styles.noteRow}>
         <TextLink
           label={day.note?.trim() ? 'Read my note' : 'Add a note'}
           onPress={() => {
@@ -53,3 +59,6 @@ export function DoneCard({ progress, day }: DayCardProps) {
     </HeroCard>
   );
 }
+
+// The link's touch target already supplies the vertical space.
+const styles = StyleSheet.create({ noteRow: { marginVertical: -SPACING.sm } });

@@ -10,7 +10,7 @@ export function LockedCard({ progress, day }: DayCardProps) {
   return (
     <HeroCard root={day.root} label={formatDayLabel(day.dayNumber)}>
       <HeroMessage
-        title="Your path goes on from here"
+        title="Your path goes on"
         message="A subscription opens days 4–30, and you can carry on from where you stopped."
       />
       <Button

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
@@ -8,6 +8,7 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { SPACING } from '../../../design/tokens';
+import { useIsCompactWindow } from '../../../design/useIsCompactWindow';
 import { formatDayLabel } from '../../../domain/pathLabels';
 import { PENDING_TASK_MESSAGE, VARIANT_LABELS } from '../task/taskLabels';
 import { TaskTiming } from '../task/TaskTiming';
@@ -15,14 +16,13 @@ import { useTask } from '../task/useTask';
 import { useOpenDay } from '../useOpenDay';
 import { type DayCardProps, HeroCard, HeroMessage } from './HeroCard';
 
-// On a shorter window, whole instructions would push the buttons out of view.
-const COMPACT_WINDOW_HEIGHT = 700;
-const COMPACT_LINE_COUNT = 2;
+// On a compact window, whole instructions would push the buttons out of view.
+const COMPACT_LINE_COUNT = 3;
 
 export function OpenTaskCard({ progress, day }: DayCardProps) {
   const task = useTask(progress, day);
   const openDay = useOpenDay(progress);
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactWindow();
   const variantLabel = VARIANT_LABELS[task.variant];
   const label = formatDayLabel(day.dayNumber);
 

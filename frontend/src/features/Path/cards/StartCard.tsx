@@ -11,7 +11,7 @@ export function StartCard({ report }: { report: Row<'report'> }) {
   return (
     <HeroCard root={report.focusRoot} label="Your path">
       <HeroMessage
-        title="Day 1 is ready when you are"
+        title="Day 1 is ready"
         message={`One small task a day, chosen for ${ROOT_NAMES[report.focusRoot]}. Days 1–3 are free.`}
       />
       <Button

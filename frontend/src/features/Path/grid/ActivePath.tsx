@@ -3,14 +3,16 @@ import { RootChip } from '../../../components/RootChip';
 import { Row } from '../../../components/Row';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
+import { countDays } from '../../../domain/pathDays';
+import { ROOT_SHORT_NAMES } from '../../../domain/roots';
 import { type PathProgress, usePathProgress } from '../usePathProgress';
 import { DayGrid } from './DayGrid';
 import { DayRows } from './DayRows';
 import { PathOptions } from './PathOptions';
 
 function formatSummary({ days, currentDay }: PathProgress): string {
-  const doneCount = days.filter(({ state }) => state === 'done').length;
-  const missedCount = days.filter(({ state }) => state === 'missed').length;
+  const doneCount = countDays(days, 'done');
+  const missedCount = countDays(days, 'missed');
   if (!currentDay) return `Path complete · ${doneCount} done`;
   return missedCount > 0 ? `${doneCount} done · ${missedCount} still open` : `${doneCount} done`;
 }
@@ -22,7 +24,7 @@ export function ActivePath({ path }: { path: SyncedRow<'path'> }) {
   return (
     <>
       <Row gap="sm" justify="space-between" isWrapping>
-        <RootChip root={path.focusRoot} />
+        <RootChip root={path.focusRoot} label={ROOT_SHORT_NAMES[path.focusRoot]} />
         <Text variant="caption" color="textMuted">
           {formatSummary(progress)}
         </Text>

@@ -9,7 +9,7 @@ import type { ColorToken } from '../../../design/colors';
 import { createStyles } from '../../../design/createStyles';
 import { RADIUS, SPACING } from '../../../design/tokens';
 import { useTheme } from '../../../design/useTheme';
-import type { DayState } from '../../../domain/pathDays';
+import { type DayState, FREE_DAY_COUNT } from '../../../domain/pathDays';
 import type { Root } from '../../../domain/roots';
 import type { PathDay } from '../usePathProgress';
 
@@ -33,16 +33,19 @@ function getCellColors(state: DayState, root: Root): CellColors {
 interface DayCellProps {
   day: PathDay;
   label: string;
-  isCurrent: boolean;
+  currentDayNumber: number;
   onPress: () => void;
 }
 
-export function DayCell({ day, label, isCurrent, onPress }: DayCellProps) {
+export function DayCell({ day, label, currentDayNumber, onPress }: DayCellProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { fill, content } = getCellColors(day.state, day.root);
   const colorStyle = { backgroundColor: colors[fill], borderColor: colors[content] };
   const needsSubscription = day.state === 'lockedBySubscription';
+  // Marks the first paid day and those already due; a lock on all 27 would dominate the grid.
+  const hasLockIcon =
+    needsSubscription && day.dayNumber <= Math.max(currentDayNumber, FREE_DAY_COUNT + 1);
 
   return (
     <Touchable
@@ -51,7 +54,7 @@ export function DayCell({ day, label, isCurrent, onPress }: DayCellProps) {
       style={styles.target}
       onPress={onPress}
     >
-      {isCurrent && <View style={styles.ring} />}
+      {day.dayNumber === currentDayNumber && <View style={styles.ring} />}
       <View style={[styles.square, colorStyle, day.state === 'missed' && styles.missed]}>
         {day.state === 'done' ? (
           <Icon icon={Check} color={content} strokeWidth={2.4} />
@@ -60,7 +63,7 @@ export function DayCell({ day, label, isCurrent, onPress }: DayCellProps) {
             {day.dayNumber}
           </Text>
         )}
-        {needsSubscription && <Icon icon={Lock} color={content} size={10} strokeWidth={2.4} />}
+        {hasLockIcon && <Icon icon={Lock} color={content} size={10} strokeWidth={2.4} />}
       </View>
     </Touchable>
   );

@@ -33,7 +33,7 @@ export function DayGrid({ progress }: { progress: PathProgress }) {
               key={day.id}
               day={day}
               label={`Day ${day.dayNumber}, ${describeState(day, path.startDate, today)}`}
-              isCurrent={day.dayNumber === currentDayNumber}
+              currentDayNumber={currentDayNumber}
               onPress={() => {
                 openDay(day);
               }}

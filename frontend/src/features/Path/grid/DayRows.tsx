@@ -14,7 +14,7 @@ const CAPTIONS: Partial<Record<DayState, string>> = {
 };
 
 function getTitle({ dayNumber, state, title }: PathDay): string {
-  if (state === 'lockedBySubscription') return 'Your path goes on from here';
+  if (state === 'lockedBySubscription') return 'Your path goes on';
   return title ?? `Your task for day ${dayNumber}`;
 }
 
@@ -24,7 +24,7 @@ export function DayRows({ progress }: { progress: PathProgress }) {
   const openDay = useOpenDay(progress);
   const missedDays = days.filter(({ state }) => state === 'missed').slice(-MAX_MISSED_ROW_COUNT);
 
-  return [...(currentDay ? [currentDay] : []), ...missedDays].map((day) => (
+  return [...(currentDay ? [currentDay] : []), ...missedDays.reverse()].map((day) => (
     <Card
       key={day.id}
       gap="xs"

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ListGroup } from '../../../components/ListGroup';
@@ -18,14 +19,17 @@ function formatOutcome({ dayNumber, state, variant, difficulty }: PathDay): stri
   return [`Day ${dayNumber}`, ...details].filter(Boolean).join(' · ');
 }
 
-/** A titled list of days with their notes; nothing when days is empty. */
-export function DayHistory({ title, days }: { title: string; days: PathDay[] }) {
+type DayHistoryProps = PropsWithChildren<{ title: string; days: PathDay[] }>;
+
+/** A titled list of days with their notes, below children; nothing when days is empty. */
+export function DayHistory({ title, days, children }: DayHistoryProps) {
   const navigation = useAppNavigation();
   if (days.length === 0) return null;
 
   return (
     <Stack>
       <SectionHeader title={title} />
+      {children}
       <ListGroup>
         {days.map((day) => (
           <Touchable

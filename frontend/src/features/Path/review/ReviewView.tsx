@@ -13,7 +13,8 @@ import { usePathReview } from './usePathReview';
 
 function formatTitle(doneCount: number, isFinished: boolean): string {
   if (doneCount === 0) return isFinished ? 'Looking back' : 'Your path so far';
-  return `You did ${formatTaskCount(doneCount)}${isFinished ? '' : ' so far'}`;
+  const taskCount = formatTaskCount(doneCount);
+  return isFinished ? `You did ${taskCount}` : `${taskCount} so far`;
 }
 
 export function ReviewView({ progress }: { progress: PathProgress }) {
@@ -55,12 +56,12 @@ export function ReviewView({ progress }: { progress: PathProgress }) {
           <Text variant="reading">{`“${startingQuote}”`}</Text>
         </Stack>
       )}
-      {doneDays.length > 0 ? (
-        <KeepHabit taskTitles={doneDays.flatMap(({ title }) => title ?? [])} />
-      ) : (
+      {doneDays.length === 0 && (
         <Text color="textSecondary">Tasks you finish appear here, with your notes.</Text>
       )}
-      <DayHistory title="What you did" days={doneDays} />
+      <DayHistory title="What you did" days={doneDays}>
+        <KeepHabit taskTitles={doneDays.flatMap(({ title }) => title ?? [])} />
+      </DayHistory>
       <DayHistory title="Other days" days={unfinishedDays} />
     </Screen>
   );

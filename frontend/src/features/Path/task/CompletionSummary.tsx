@@ -1,22 +1,18 @@
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { PathDay } from '../usePathProgress';
 import { CompletionBadge } from './CompletionBadge';
 import { DifficultyRating } from './DifficultyRating';
 
 export function CompletionSummary({ day, detail }: { day: PathDay; detail: string | null }) {
-  const title = `Day ${day.dayNumber} is done`;
-  useAnnouncement(title);
-
   return (
     <Stack gap="lg">
       <Row>
         <CompletionBadge root={day.root} />
         <Stack gap="none" isFlexible>
           <Text variant="title" role="heading">
-            {title}
+            {`Day ${day.dayNumber} is done`}
           </Text>
           <Text variant="caption" color="textSecondary">
             {detail}

@@ -30,6 +30,7 @@ export function DifficultyRating({ day }: { day: PathDay }) {
       </Text>
       <ChoiceChips
         label="How was it?"
+        isFlexible
         options={OPTIONS}
         value={day.difficulty}
         onChange={toggleDifficulty}

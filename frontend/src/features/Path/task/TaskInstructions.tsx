@@ -21,8 +21,8 @@ export function TaskInstructions({ task, root }: { task: Task; root: Root }) {
           <Text variant="reading">{task.body}</Text>
         </Stack>
         {task.doneWhen !== null && (
-          <Card variant="inset" gap="xs">
-            <Text variant="overline" color="textMuted">
+          <Card gap="xs">
+            <Text variant="overline" color={root}>
               Done when
             </Text>
             <Text>{task.doneWhen}</Text>

@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
 import type { WritableFields } from '../../../api/types';
 import { getLocalDate } from '../../../domain/calendarDate';
 import { formatTaskTiming } from '../../../domain/pathLabels';
@@ -32,8 +35,11 @@ export function useTask({ path, days }: PathProgress, day: PathDay): Task {
   // 'full' is also the stored default, so choosing it over the suggestion needs its own record.
   const fullChoiceKey = `dayTask:${day.id}:hasChosenFullVariant`;
   const hasChosenFullVariant = useSetting<boolean>({ name: fullChoiceKey });
+  // Keeps the instructions on screen from changing when midnight makes the day a missed one.
+  const [wasOpenOnMount] = useState(day.state === 'open');
 
-  const isUndecided = day.state === 'open' && day.variant === 'full' && !hasChosenFullVariant;
+  const isCurrent = day.state === 'open' || (day.state === 'missed' && wasOpenOnMount);
+  const isUndecided = isCurrent && day.variant === 'full' && !hasChosenFullVariant;
   const isSuggested = isUndecided && shouldSuggestTwoMinuteVariant(days, day.dayNumber);
   const variant = isSuggested ? 'twoMinute' : day.variant;
   const { body, doneWhen, minutes } = getVariantContent(day, variant);
@@ -51,7 +57,14 @@ export function useTask({ path, days }: PathProgress, day: PathDay): Task {
   async function markDone(): Promise<void> {
     const now = clock.getCurrentTime();
     const fields = { completedAt: now.toISOString(), completedOn: getLocalDate(now), variant };
-    if (await saveFields(fields)) haptics.playSuccess();
+    if (!(await saveFields(fields))) return;
+    haptics.playSuccess();
+    AccessibilityInfo.announceForAccessibility(`Day ${day.dayNumber} is done`);
+  }
+
+  async function skipToday(): Promise<void> {
+    if (!(await saveFields({ skippedOn: getLocalDate(clock.getCurrentTime()) }))) return;
+    AccessibilityInfo.announceForAccessibility('Set aside for today');
   }
 
   return {
@@ -61,6 +74,6 @@ export function useTask({ path, days }: PathProgress, day: PathDay): Task {
     timing: formatTaskTiming(minutes, path.cue ?? day.cue),
     selectVariant: (selectedVariant) => void selectVariant(selectedVariant),
     markDone: () => void markDone(),
-    skipToday: () => void saveFields({ skippedOn: getLocalDate(clock.getCurrentTime()) }),
+    skipToday: () => void skipToday(),
   };
 }
