@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -8,6 +8,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { createStyles } from '../design/createStyles';
 import { DURATION_MS } from '../design/motion';
 import { ThemeScope } from '../design/ThemeScope';
+import { ConcealmentContext } from './ConcealmentContext';
 
 interface OverlayProps {
   /** The accessible name of the dialog. */
@@ -19,12 +20,24 @@ interface OverlayProps {
 }
 
 /** A modal layer with a backdrop, above all navigators, that ends at the top of the keyboard. */
-export function Overlay({
+export function Overlay(props: OverlayProps): ReactElement | null {
+  const isConcealed = use(ConcealmentContext);
+  // A layer presented after the lock screen would be above it and take its touches.
+  const [isPresented, setIsPresented] = useState(!isConcealed);
+  if (!isPresented && !isConcealed) {
+    setIsPresented(true);
+  }
+
+  return isPresented ? <OverlayLayer {...props} isConcealed={isConcealed} /> : null;
+}
+
+function OverlayLayer({
   label,
   onRequestClose,
   isClosing = false,
+  isConcealed,
   children,
-}: OverlayProps): ReactElement {
+}: OverlayProps & { isConcealed: boolean }): ReactElement {
   const styles = useStyles();
   const opacity = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -42,12 +55,12 @@ export function Overlay({
 
   const content = (
     <ThemeScope name="base">
-      <GestureHandlerRootView style={styles.fill}>
+      <GestureHandlerRootView style={[styles.fill, isConcealed && styles.concealed]}>
         <View
           // Initial focus goes here rather than to the first, possibly destructive, button.
           tabIndex={-1}
           collapsable={false}
-          aria-hidden={isClosing}
+          aria-hidden={isClosing || isConcealed}
           onAccessibilityEscape={onRequestClose}
           style={[styles.layer, isClosing && styles.inert]}
         >
@@ -69,7 +82,9 @@ export function Overlay({
   // iOS cannot present a Modal while another one is open or closing, as when a sheet leads to a dialog.
   if (Platform.OS === 'ios') {
     return (
-      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{content}</FullWindowOverlay>
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!isConcealed}>
+        {content}
+      </FullWindowOverlay>
     );
   }
   return (
@@ -89,6 +104,7 @@ const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   layer: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   inert: { pointerEvents: 'none' },
+  concealed: { opacity: 0, pointerEvents: 'none' },
   passThrough: { flex: 1, pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },
 }));
