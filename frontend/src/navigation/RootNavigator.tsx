@@ -1,4 +1,6 @@
+import { AppLockGate } from '../features/AppLock/AppLockGate';
 import { ReminderScheduler } from '../features/Reminders/ReminderScheduler';
+import { SupportView } from '../features/Support/SupportView';
 import { HistoryGate } from '../features/Sync/HistoryGate';
 import { AccountProvider } from '../hooks/useAccount';
 import { useSessionState } from '../hooks/useSession';
@@ -14,9 +16,11 @@ export function RootNavigator() {
     <ErrorBoundary>
       {account ? (
         <AccountProvider key={account.token} account={account}>
-          <HistoryGate>
-            <SignedInNavigator />
-          </HistoryGate>
+          <AppLockGate SupportView={SupportView}>
+            <HistoryGate>
+              <SignedInNavigator />
+            </HistoryGate>
+          </AppLockGate>
         </AccountProvider>
       ) : (
         <SignedOutNavigator />
