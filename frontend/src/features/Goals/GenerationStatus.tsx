@@ -3,35 +3,22 @@ import { Entrance } from '../../components/Entrance';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
-import { SupportCard } from '../../components/SupportCard';
 import { Text } from '../../components/Text';
 import { TypingIndicator } from '../../components/TypingIndicator';
 import { WrenAvatar } from '../../components/WrenAvatar';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useDeviceState';
 import type { StepGeneration } from './useMakeSteps';
 
 interface GenerationStatusProps {
   generation: StepGeneration;
   hasSteps: boolean;
-  isFlagged: boolean;
 }
 
 /** What "Make steps" is doing or has answered; before there are steps, what it offers. */
-export function GenerationStatus({ generation, hasSteps, isFlagged }: GenerationStatusProps) {
-  const navigation = useAppNavigation();
+export function GenerationStatus({ generation, hasSteps }: GenerationStatusProps) {
   const isOnline = useIsOnline();
   const { isWaiting, errorMessage, makeSteps } = generation;
 
-  if (isFlagged) {
-    return (
-      <SupportCard
-        onOpenSupport={() => {
-          navigation.navigate('Support');
-        }}
-      />
-    );
-  }
   if (errorMessage) {
     return (
       <Notice variant="error" message={errorMessage} onAction={isOnline ? makeSteps : undefined} />

@@ -13,7 +13,8 @@ export function GoalCard({ goal, onPress }: { goal: Row<'goal'>; onPress: () => 
   if (!steps) return null;
 
   const target = goal.targetDate && formatTargetDate(goal.targetDate, today);
-  const progress = formatStepProgress(steps);
+  const isFlagged = goal.stepsStatus === 'flagged';
+  const progress = isFlagged ? 'Support is here if you need it' : formatStepProgress(steps);
   return (
     <Card
       hasChevron
@@ -28,7 +29,7 @@ export function GoalCard({ goal, onPress }: { goal: Row<'goal'>; onPress: () => 
         ) : null}
         <Text variant="heading">{goal.title}</Text>
       </Stack>
-      {steps.length > 0 && <StepProgressBar steps={steps} />}
+      {!isFlagged && steps.length > 0 && <StepProgressBar steps={steps} />}
       <Text variant="caption" color="textMuted">
         {progress}
       </Text>

@@ -7,6 +7,7 @@ import { formatTargetDate } from '../../domain/goals';
 import { useToday } from '../../hooks/useDeviceState';
 import { useSaveChange } from '../../hooks/useSaveChange';
 import { useSheetState } from '../../hooks/useSheetState';
+import { FlaggedGoalSupport } from './FlaggedGoalSupport';
 import { GenerationStatus } from './GenerationStatus';
 import { GoalSheet } from './GoalSheet';
 import { MakeStepsFooter } from './MakeStepsFooter';
@@ -24,11 +25,7 @@ export function GoalDetail({ goal, steps, onBack }: GoalDetailProps) {
   const saveChange = useSaveChange();
   const sheet = useSheetState();
   const generation = useMakeSteps(goal);
-  const status = {
-    generation,
-    hasSteps: steps.length > 0,
-    isFlagged: goal.stepsStatus === 'flagged',
-  };
+  const hasSteps = steps.length > 0;
 
   async function deleteGoal(): Promise<void> {
     if (await saveChange({ entity: 'goal', id: goal.id, fields: null })) onBack();
@@ -41,17 +38,25 @@ export function GoalDetail({ goal, steps, onBack }: GoalDetailProps) {
       titleVariant="title"
       onBack={onBack}
       headerTrailing={<IconButton icon={Pencil} label="Edit goal" onPress={sheet.openSheet} />}
-      footer={<MakeStepsFooter {...status} />}
+      footer={
+        !generation.showsSupport && <MakeStepsFooter generation={generation} hasSteps={hasSteps} />
+      }
     >
-      <GenerationStatus {...status} />
-      <StepList goal={goal} steps={steps} />
+      {generation.showsSupport ? (
+        <FlaggedGoalSupport onDismiss={generation.dismissSupport} />
+      ) : (
+        <>
+          <GenerationStatus generation={generation} hasSteps={hasSteps} />
+          <StepList goal={goal} steps={steps} />
+        </>
+      )}
       <GoalSheet
         key={sheet.openCount}
         isOpen={sheet.isOpen}
         goal={goal}
         deletePrompt={{
           title: 'Delete this goal?',
-          message: `"${goal.title}" and its steps will be deleted. This can't be undone.`,
+          message: `“${goal.title}” and its steps will be deleted. This can't be undone.`,
           confirmLabel: 'Delete goal',
           onConfirm: () => void deleteGoal(),
         }}

@@ -38,6 +38,7 @@ export function GoalSheet({ goal, onSaved, ...sheetProps }: GoalSheetProps) {
       <LimitedTextField
         label="Title"
         placeholder="Run a 5k"
+        autoFocus={!goal}
         value={values.title}
         error={errors?.title}
         limit={MAX_LENGTHS.goalTitle}

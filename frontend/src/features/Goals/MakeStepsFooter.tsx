@@ -9,10 +9,9 @@ import type { StepGeneration } from './useMakeSteps';
 interface MakeStepsFooterProps {
   generation: StepGeneration;
   hasSteps: boolean;
-  isFlagged: boolean;
 }
 
-export function MakeStepsFooter({ generation, hasSteps, isFlagged }: MakeStepsFooterProps) {
+export function MakeStepsFooter({ generation, hasSteps }: MakeStepsFooterProps) {
   const isOnline = useIsOnline();
   const onlineCaption = hasSteps ? 'Steps you wrote, edited or ticked stay.' : null;
   const caption = isOnline ? onlineCaption : OFFLINE_AI_MESSAGE;
@@ -22,7 +21,7 @@ export function MakeStepsFooter({ generation, hasSteps, isFlagged }: MakeStepsFo
       <Button
         label={hasSteps ? 'Make steps again' : 'Make steps'}
         icon={ListChecks}
-        variant={hasSteps || isFlagged ? 'secondary' : 'primary'}
+        variant={hasSteps ? 'secondary' : 'primary'}
         isDisabled={!isOnline || generation.isWaiting}
         onPress={generation.makeSteps}
       />

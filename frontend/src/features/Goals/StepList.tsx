@@ -5,8 +5,8 @@ import { Entrance } from '../../components/Entrance';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { ReportThisLink } from '../../components/ReportThisLink';
-import { SectionHeader } from '../../components/SectionHeader';
 import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatStepProgress } from '../../domain/goals';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -23,8 +23,14 @@ export function StepList({ goal, steps }: { goal: Row<'goal'>; steps: Row<'goalS
 
   return (
     <Stack>
-      {hasSteps && <SectionHeader title="Steps" detail={formatStepProgress(steps)} />}
-      {hasSteps && <StepProgressBar steps={steps} />}
+      {hasSteps && (
+        <Stack gap="sm">
+          <StepProgressBar steps={steps} />
+          <Text variant="caption" color="textMuted">
+            {formatStepProgress(steps)}
+          </Text>
+        </Stack>
+      )}
       <ListGroup>
         {steps.map((step) => (
           <Entrance key={step.id}>

@@ -26,9 +26,8 @@ export function StepSheet(props: StepFormOptions & { isOpen: boolean }) {
     >
       <LimitedTextField
         label="Step"
-        placeholder="Something you could do in one sitting"
-        multiline
-        submitBehavior="blurAndSubmit"
+        placeholder="One small thing to do"
+        autoFocus
         value={form.values.text}
         error={form.errors?.text}
         limit={MAX_LENGTHS.step}

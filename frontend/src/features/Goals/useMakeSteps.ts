@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import type { Row } from '../../api/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -13,21 +13,32 @@ export interface StepGeneration {
   makeSteps: () => void;
   isWaiting: boolean;
   errorMessage: string | null;
+  /** True for a flagged goal, until dismissSupport is called; each new request resets it. */
+  showsSupport: boolean;
+  dismissSupport: () => void;
 }
 
 export function useMakeSteps(goal: Row<'goal'>): StepGeneration {
   const navigation = useAppNavigation();
   const { createId } = useServices();
   const isSubscribed = useIsSubscribed();
-  const action = useServerAction({ usesAi: true, syncsFirst: true, paywallReason: 'goals' });
+  const action = useServerAction({
+    usesAi: true,
+    defersConsent: true,
+    syncsFirst: true,
+    paywallReason: 'goals',
+  });
   // Kept until the server has answered, so that a retry after a lost response starts no second job.
   const requestId = useRef<string>(null);
+  const [isSupportDismissed, setIsSupportDismissed] = useState(false);
   useJobPolling(goal.stepsStatus === 'pending');
 
   async function requestSteps(): Promise<void> {
     const id = (requestId.current ??= createId());
     const outcome = await action.runAction((api) => api.requestGoalSteps({ id, goalId: goal.id }));
-    if (outcome.status === 'sent') requestId.current = null;
+    if (outcome.status !== 'sent') return;
+    requestId.current = null;
+    setIsSupportDismissed(false);
   }
 
   const isWaiting = action.isPending || goal.stepsStatus === 'pending';
@@ -35,6 +46,10 @@ export function useMakeSteps(goal: Row<'goal'>): StepGeneration {
   return {
     isWaiting,
     errorMessage: isWaiting ? null : (action.errorMessage ?? jobErrorMessage),
+    showsSupport: goal.stepsStatus === 'flagged' && !isSupportDismissed,
+    dismissSupport: () => {
+      setIsSupportDismissed(true);
+    },
     makeSteps: () => {
       if (isSubscribed === false) navigation.navigate('Paywall', { reason: 'goals' });
       else void requestSteps();

@@ -13,9 +13,9 @@ interface NextStep {
   holdStep: () => void;
 }
 
-/** Null while it loads, and when no goal has an unticked step. */
+/** Null while it loads, and when no goal has an unticked step. A flagged goal is never offered. */
 export function useNextStep(): NextStep | null {
-  const goals = useRows('goal') ?? [];
+  const goals = useRows('goal')?.filter((goal) => goal.stepsStatus !== 'flagged') ?? [];
   const steps = useRows('goalStep') ?? [];
   const [hold, setHold] = useState<{ stepId: string } | null>(null);
 

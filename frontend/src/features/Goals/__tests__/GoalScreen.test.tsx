@@ -55,11 +55,21 @@ describe('Make steps', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't make steps this time/);
   });
 
-  test('a flagged goal shows the support card in place of Wren', async () => {
+  test('a flagged goal shows the support card and offers no steps', async () => {
     await renderGoal([buildGoal({ stepsStatus: 'flagged' })]);
 
     expect(screen.getByRole('button', { name: 'Find support now' })).toBeOnTheScreen();
-    expect(screen.queryByText('Wren')).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /step/ })).not.toBeOnTheScreen();
+  });
+
+  test('a dismissed support card returns when the goal is flagged again', async () => {
+    const { receiveRows } = await renderGoal([buildGoal({ stepsStatus: 'flagged' })]);
+    await pressButton("That's not what I meant");
+
+    await pressButton('Make steps');
+    await receiveRows([buildGoal({ stepsStatus: 'flagged' })]);
+
+    expect(screen.getByRole('button', { name: 'Find support now' })).toBeOnTheScreen();
   });
 
   test('is disabled offline', async () => {

@@ -21,6 +21,14 @@ test('renders nothing when every step is done', async () => {
   expect(screen.queryByText('Toward your goal')).not.toBeOnTheScreen();
 });
 
+test('never offers a step of a flagged goal', async () => {
+  await renderWithFakes(<NextGoalStep />, {
+    rows: [buildGoal({ stepsStatus: 'flagged' }), buildGoalStep()],
+  });
+
+  expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
+});
+
 test('the following step appears after a tick', async () => {
   await renderWithFakes(<NextGoalStep />, { rows: ROWS });
 
