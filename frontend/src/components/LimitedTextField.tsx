@@ -1,5 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { MIN_TARGET_SIZE } from '../design/tokens';
 import { countCharacters } from '../domain/text';
 import { CharacterCount } from './CharacterCount';
 import { TextField } from './TextField';
@@ -9,17 +11,30 @@ const COUNT_THRESHOLD_RATIO = 0.75;
 interface LimitedTextFieldProps extends Omit<ComponentProps<typeof TextField>, 'footer'> {
   value: string;
   limit: number;
+  onChangeText: (text: string) => void;
 }
 
-/** A short field that shows its character count once value approaches limit. */
-export function LimitedTextField({ limit, ...fieldProps }: LimitedTextFieldProps): ReactElement {
+/** One line of text that wraps, and shows its character count once value approaches limit. */
+export function LimitedTextField({
+  limit,
+  onChangeText,
+  ...fieldProps
+}: LimitedTextFieldProps): ReactElement {
   const isNearLimit = countCharacters(fieldProps.value) >= limit * COUNT_THRESHOLD_RATIO;
 
   return (
     <TextField
+      multiline
       returnKeyType="done"
+      submitBehavior="blurAndSubmit"
+      style={styles.input}
+      onChangeText={(text) => {
+        onChangeText(text.replace(/[\r\n]+/g, ' '));
+      }}
       footer={isNearLimit && <CharacterCount text={fieldProps.value} limit={limit} />}
       {...fieldProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ input: { minHeight: MIN_TARGET_SIZE } });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Row as EntityRow } from '../../api/types';
 import { Card } from '../../components/Card';
@@ -14,6 +14,9 @@ import { useToday } from '../../hooks/useDeviceState';
 import { useServices } from '../../hooks/useRuntime';
 import { useHabitTick, useRecentDays } from './useHabits';
 
+// The dots wrap below the labels when those would get less than this, scaled by the font size.
+const MIN_LABEL_WIDTH = 100;
+
 interface HabitCardProps {
   habit: EntityRow<'habit'>;
   onEdit: () => void;
@@ -22,6 +25,7 @@ interface HabitCardProps {
 
 export function HabitCard({ habit, onEdit, onOpenHistory }: HabitCardProps) {
   const { uses24HourClock } = useServices().config;
+  const { fontScale } = useWindowDimensions();
   const tick = useHabitTick(habit.id, useToday());
   const recentDays = useRecentDays(habit.id);
   const time = habit.reminderTime && formatClockTime(habit.reminderTime, uses24HourClock);
@@ -35,7 +39,7 @@ export function HabitCard({ habit, onEdit, onOpenHistory }: HabitCardProps) {
           <Touchable
             aria-label={`Edit ${habit.name}, ${schedule}`}
             onPress={onEdit}
-            style={styles.labels}
+            style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
           >
             <Text variant="label">{habit.name}</Text>
             <Text variant="caption" color="textMuted">
@@ -57,6 +61,6 @@ export function HabitCard({ habit, onEdit, onOpenHistory }: HabitCardProps) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md, paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 100, justifyContent: 'center' },
+  labels: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
   history: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: SPACING.md },
 });

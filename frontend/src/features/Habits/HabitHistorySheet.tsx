@@ -20,7 +20,9 @@ export function HabitHistorySheet({ isOpen, habit, onClose }: HabitHistorySheetP
 
   return (
     <Sheet isOpen={isOpen} title="Last 7 days" onClose={onClose}>
-      <Text color="textSecondary">{`Tick each day you did "${habit.name}".`}</Text>
+      <Text variant="label" color="textSecondary">
+        {habit.name}
+      </Text>
       <ListGroup>
         {dates.map((date) => (
           <DayCheckbox key={date} habit={habit} date={date} />

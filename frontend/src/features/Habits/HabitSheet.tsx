@@ -39,6 +39,7 @@ export function HabitSheet({ isOpen, habit, onClose }: HabitSheetProps) {
       <LimitedTextField
         label="Name"
         placeholder="Walk before coffee"
+        autoFocus={!habit}
         value={values.name}
         error={errors?.name}
         limit={MAX_LENGTHS.habitName}

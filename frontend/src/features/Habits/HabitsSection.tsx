@@ -19,8 +19,8 @@ export function HabitsSection() {
       {habits === undefined && <Skeleton heights={[70, 70, 70]} />}
       {habits?.length === 0 && (
         <EmptyState
-          title="Start with one small habit."
-          message="Pick something you could still do on a tired day."
+          title="Start with one habit."
+          message="Pick something small enough to do on a tired day."
           action={addAction}
         />
       )}

@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import type { Row } from '../../api/types';
 import { Checkbox } from '../../components/Checkbox';
 import { ListGroup } from '../../components/ListGroup';
@@ -7,6 +9,9 @@ import { WeekDots } from '../../components/WeekDots';
 import { isHabitDue } from '../../domain/habits';
 import { useToday } from '../../hooks/useDeviceState';
 import { useDoneCount, useHabits, useHabitTick, useRecentDays } from './useHabits';
+
+// At larger text sizes the name needs the width of the dots.
+const MAX_FONT_SCALE_WITH_DOTS = 1.3;
 
 /** The header and each row read their own logs, so that a tick does not render the list. */
 export function HabitsToday() {
@@ -34,5 +39,8 @@ export function HabitsTodayHeader({ habits }: { habits: Row<'habit'>[] }) {
 export function HabitsTodayRow({ habit }: { habit: Row<'habit'> }) {
   const tick = useHabitTick(habit.id, useToday());
   const recentDays = useRecentDays(habit.id);
-  return <Checkbox {...tick} label={habit.name} trailing={<WeekDots days={recentDays} />} />;
+  const showsDots = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_DOTS;
+  return (
+    <Checkbox {...tick} label={habit.name} trailing={showsDots && <WeekDots days={recentDays} />} />
+  );
 }

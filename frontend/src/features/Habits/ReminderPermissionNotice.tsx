@@ -13,7 +13,7 @@ export function ReminderPermissionNotice({ offersPrompt = false }: ReminderPermi
   if (permission === 'denied') {
     return (
       <Notice
-        message="Reminders are off because Understory can't send you notifications."
+        message="Reminders are off until you allow notifications."
         actionLabel="Open settings"
         onAction={openSettings}
       />

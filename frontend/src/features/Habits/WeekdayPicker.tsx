@@ -8,6 +8,7 @@ import { createStyles } from '../../design/createStyles';
 import { MIN_TARGET_SIZE, RADIUS, SCREEN_GUTTER, SPACING } from '../../design/tokens';
 import { formatWeekdays, toggleWeekday, WEEKDAYS } from '../../domain/habits';
 
+const COMPACT_CIRCLE_SIZE = 36;
 const MIN_ROW_WIDTH = WEEKDAYS.length * MIN_TARGET_SIZE;
 
 interface WeekdayPickerProps {
@@ -21,7 +22,8 @@ export function WeekdayPicker({ weekdays, error, onChange }: WeekdayPickerProps)
   const contentWidth = useWindowDimensions().width - 2 * SCREEN_GUTTER;
   // On a narrow phone the targets extend into the gutters, and the circles shrink inside them.
   const marginHorizontal = Math.min((contentWidth - MIN_ROW_WIDTH) / 2, 0);
-  const circleSize = contentWidth < MIN_ROW_WIDTH + SPACING.xxl ? 38 : MIN_TARGET_SIZE;
+  const circleSize =
+    contentWidth < MIN_ROW_WIDTH + SPACING.xxl ? COMPACT_CIRCLE_SIZE : MIN_TARGET_SIZE;
 
   return (
     <Stack gap="sm">

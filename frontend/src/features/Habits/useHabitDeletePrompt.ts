@@ -12,7 +12,7 @@ export function useHabitDeletePrompt(habit: Row<'habit'> | null): DeletePrompt |
     : 'leaves your list';
   return {
     title: 'Delete this habit?',
-    message: `"${habit.name}" ${consequence}. The days you ticked still count.`,
+    message: `“${habit.name}” ${consequence}. The days you ticked still count.`,
     confirmLabel: 'Delete habit',
     onConfirm: () => void saveChange({ entity: 'habit', id: habit.id, fields: { archived: true } }),
   };

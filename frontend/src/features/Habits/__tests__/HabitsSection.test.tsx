@@ -31,6 +31,12 @@ test('saves a new habit with a trimmed name, its weekdays and its reminder', asy
   ]);
 });
 
+test('a pasted line break becomes a space', async () => {
+  await startNewHabit('Stretch\r\nfirst');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Stretch first');
+});
+
 test('two taps on Save create one habit', async () => {
   const { api } = await startNewHabit('Stretch');
 
@@ -84,7 +90,7 @@ test('keeps the reminder and explains it when permission is denied', async () =>
   await pressButton('Save habit');
 
   expect(screen.getByRole('button', { name: /^Edit Stretch.*8:00/ })).toBeOnTheScreen();
-  expect(screen.getByText(/Reminders are off because/)).toBeOnTheScreen();
+  expect(screen.getByText(/Reminders are off until/)).toBeOnTheScreen();
 });
 
 test('offers permission for a reminder that was set on another device', async () => {
