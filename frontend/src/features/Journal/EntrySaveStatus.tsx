@@ -1,0 +1,26 @@
+import { useStore } from 'zustand';
+
+import { SaveStatus } from '../../components/SaveStatus';
+import { UnsavedTextDialog } from '../../components/UnsavedTextDialog';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import type { EditorStore } from './editorStore';
+
+/** Shows whether the text is saved, and asks before the member leaves text that is not. */
+export function EntrySaveStatus({ editorStore }: { editorStore: EditorStore }) {
+  const length = useStore(editorStore, (state) => state.length);
+  const status = useStore(editorStore, (state) =>
+    state.length === 'blank' ? 'idle' : state.saveStatus,
+  );
+  const leaveGuard = useLeaveGuard(status === 'failed');
+
+  return (
+    <>
+      <SaveStatus
+        status={status}
+        savedLabel={length === 'overLimit' ? 'Saved on this phone' : 'Saved'}
+        onRetry={() => void editorStore.getState().flush()}
+      />
+      <UnsavedTextDialog {...leaveGuard} />
+    </>
+  );
+}
