@@ -1,8 +1,5 @@
-import { StyleSheet } from 'react-native';
-
 import { Row } from '../../components/Row';
 import { TextLink } from '../../components/TextLink';
-import { SPACING } from '../../design/tokens';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 const LINK_PROPS = { variant: 'caption', color: 'textMuted' } as const;
@@ -12,7 +9,7 @@ export function PaywallLinks({ onRestore }: { onRestore?: () => void }) {
   const navigation = useAppNavigation();
 
   return (
-    <Row gap="none" justify="center" isWrapping style={styles.row}>
+    <Row gap="lg" justify="center" isWrapping>
       {onRestore && (
         <TextLink role="button" variant="captionStrong" label="Restore" onPress={onRestore} />
       )}
@@ -40,5 +37,3 @@ export function PaywallLinks({ onRestore }: { onRestore?: () => void }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ row: { columnGap: SPACING.lg } });

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { RootScene } from '../../components/RootScene';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
+import { useIsCompactWindow } from '../../design/useIsCompactWindow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useDeviceState';
 import { useIsSubscribed } from '../../hooks/useUser';
@@ -17,18 +18,20 @@ import { usePaywallTitle } from './usePaywallTitle';
 import { usePlans } from './usePlans';
 import { usePurchase } from './usePurchase';
 
-const HERO_HEIGHT_RATIO = 0.19;
+const HERO_HEIGHT = 160;
 // Above this scale a sticky footer would leave a small phone no room for the plans.
 const MAX_STICKY_FOOTER_FONT_SCALE = 1.4;
 
 export function PaywallScreen() {
   const navigation = useAppNavigation();
-  const { height, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const title = usePaywallTitle();
   const selection = usePlans();
   const purchase = usePurchase();
   const isOnline = useIsOnline();
   const isSubscribed = useIsSubscribed() === true && !purchase.activeOperation;
+  // A compact window gives the illustration's space to the plans, and lists them first.
+  const isCompact = useIsCompactWindow();
   const hasStickyFooter = fontScale <= MAX_STICKY_FOOTER_FONT_SCALE;
 
   const actions = isSubscribed ? (
@@ -49,13 +52,15 @@ export function PaywallScreen() {
   return (
     <Screen
       title={isSubscribed ? "You're subscribed" : title}
-      hero={<RootScene height={height * HERO_HEIGHT_RATIO} />}
+      titleVariant={isCompact ? 'title' : 'display'}
+      hero={!isCompact && <RootScene height={HERO_HEIGHT} />}
       gap="xl"
       footer={hasStickyFooter && actions}
       onClose={navigation.goBack}
     >
-      <BenefitList />
+      {!isCompact && <BenefitList />}
       {isSubscribed ? <SubscriptionSummary /> : <PlanList selection={selection} />}
+      {isCompact && <BenefitList />}
       {!hasStickyFooter && actions}
     </Screen>
   );

@@ -2,7 +2,7 @@ import type { PaywallReason } from '../../hooks/useAppNavigation';
 import type { Plan } from '../../platform/billing';
 
 export const PAYWALL_TITLES: Record<PaywallReason, string> = {
-  day: 'Keep going on your path',
+  day: 'Open the rest of your path',
   chat: 'Keep talking with Wren',
   letters: 'Get a letter every Monday',
   goals: 'Turn your goals into steps',
@@ -18,8 +18,7 @@ export const PURCHASE_NOTICES = {
   cancelled: { variant: 'info', message: "Cancelled. You haven't been charged." },
   purchaseFailed: {
     variant: 'error',
-    message:
-      "The store couldn't complete the purchase. Try again. If you were charged, use Restore.",
+    message: "The store couldn't complete the purchase. If you were charged, use Restore.",
   },
   restoreFailed: { variant: 'error', message: "Couldn't reach the store. Try Restore again." },
   nothingToRestore: {

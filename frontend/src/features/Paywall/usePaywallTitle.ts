@@ -12,5 +12,5 @@ export function usePaywallTitle(): string {
 
   if (dayNumber === undefined) return PAYWALL_TITLES[reason];
   const isFutureDay = path && getDayDate(path.startDate, dayNumber) > today;
-  return isFutureDay ? `Day ${dayNumber} is on the full path` : `Day ${dayNumber} is ready for you`;
+  return isFutureDay ? PAYWALL_TITLES.day : `Day ${dayNumber} is ready for you`;
 }
