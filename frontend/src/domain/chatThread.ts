@@ -52,6 +52,11 @@ export function buildThread(
   }));
 }
 
+/** True when no reply exists or is being written, so that the message needs another request. */
+export function isUnanswered(item: ThreadItem): boolean {
+  return item.isUnsent || item.replyStatus === 'failed';
+}
+
 /** Returns a createdAt that sorts after lastMessage, even when the device's clock is behind. */
 export function getNextMessageTime(lastMessage: UnsentMessage | undefined, now: Date): string {
   const earliestTime = lastMessage ? Date.parse(lastMessage.createdAt) + 1 : 0;

@@ -17,7 +17,13 @@ import { useComposer } from './useComposer';
 
 const MAX_INPUT_HEIGHT_RATIO = 0.17;
 
-export function Composer({ onSend }: { onSend: (text: string) => Promise<boolean> }) {
+interface ComposerProps {
+  /** False below the support card, where a message limit must not discourage writing. */
+  isQuotaShown: boolean;
+  onSend: (text: string) => Promise<boolean>;
+}
+
+export function Composer({ isQuotaShown, onSend }: ComposerProps) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const isOnline = useIsOnline();
@@ -27,7 +33,7 @@ export function Composer({ onSend }: { onSend: (text: string) => Promise<boolean
   return (
     <Stack gap="sm" style={styles.container}>
       <Row gap="sm" justify="center" isWrapping>
-        <AvailabilityCaption />
+        {(isQuotaShown || !isOnline) && <AvailabilityCaption />}
         {composer.hasSaveFailed && <SaveStatus status="failed" onRetry={composer.saveDraft} />}
         {composer.isNearLimit && (
           <CharacterCount text={composer.text} limit={MAX_LENGTHS.chatMessage} />

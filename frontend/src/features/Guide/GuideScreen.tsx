@@ -4,6 +4,7 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import { SCREEN_GUTTER } from '../../design/tokens';
+import { isUnanswered } from '../../domain/chatThread';
 import { useIsOnline } from '../../hooks/useDeviceState';
 import { Composer } from './Composer';
 import { GuideHeader } from './GuideHeader';
@@ -17,9 +18,9 @@ export function GuideScreen() {
   const { items, isAwaitingReply, loadEarlier } = useThread();
   const delivery = useMessageDelivery(items?.at(-1));
   const isOnline = useIsOnline();
-  const isSending = Object.values(delivery.attempts).some(
-    (attempt) => attempt?.status === 'sending',
-  );
+  const isSending =
+    items?.some((item) => isUnanswered(item) && delivery.attempts[item.id]?.status === 'sending') ??
+    false;
   useReplyAnnouncement(items);
 
   return (
@@ -42,7 +43,7 @@ export function GuideScreen() {
           />
         )}
       </Stack>
-      <Composer onSend={delivery.sendMessage} />
+      <Composer isQuotaShown={!items?.at(-1)?.safetyFlag} onSend={delivery.sendMessage} />
     </Screen>
   );
 }

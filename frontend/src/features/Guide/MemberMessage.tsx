@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { createStyles } from '../../design/createStyles';
 import { HeroTheme } from '../../design/ThemeScope';
 import { RADIUS, SPACING } from '../../design/tokens';
-import type { ThreadItem } from '../../domain/chatThread';
+import { isUnanswered, type ThreadItem } from '../../domain/chatThread';
 import { DeliveryFailure } from './DeliveryFailure';
 import type { DeliveryAttempt } from './useMessageDelivery';
 
@@ -18,7 +18,6 @@ interface MemberMessageProps {
 
 export function MemberMessage({ message, attempt, onRetry, onDiscard }: MemberMessageProps) {
   const styles = useStyles();
-  const isUnanswered = message.isUnsent || message.replyStatus === 'failed';
 
   return (
     <Stack gap="sm" align="flex-end">
@@ -29,7 +28,7 @@ export function MemberMessage({ message, attempt, onRetry, onDiscard }: MemberMe
           </Text>
         </HeroTheme>
       </View>
-      {isUnanswered && attempt?.status !== 'sending' && (
+      {isUnanswered(message) && attempt?.status !== 'sending' && (
         <DeliveryFailure
           summary={message.isUnsent ? 'Not sent.' : "Wren couldn't reply."}
           detail={attempt?.errorMessage ?? 'Your message is saved.'}

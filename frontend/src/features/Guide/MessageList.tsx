@@ -25,11 +25,12 @@ export function MessageList({ items, delivery, isTyping, onLoadEarlier }: Messag
   const listRef = useRef<FlashListRef<ThreadItem>>(null);
   const isAnimated = !useReducedMotion();
   const discardPrompt = useSheetState<ThreadItem>();
+  const lastItemId = items.at(-1)?.id;
 
   // The member may send or retry from far up the thread.
   useEffect(() => {
     if (isTyping) listRef.current?.scrollToEnd({ animated: isAnimated });
-  }, [isTyping, isAnimated]);
+  }, [isTyping, lastItemId, isAnimated]);
 
   return (
     <>
@@ -57,7 +58,7 @@ export function MessageList({ items, delivery, isTyping, onLoadEarlier }: Messag
         isOpen={discardPrompt.isOpen}
         title="Discard this message?"
         message="It hasn't been sent, and it will be removed from this phone."
-        confirmLabel="Discard"
+        confirmLabel="Discard message"
         cancelLabel="Keep it"
         isDestructive
         onConfirm={() => {

@@ -17,7 +17,7 @@ export function SavedSteps() {
   if (steps.length === 0) return null;
 
   return (
-    <Stack>
+    <Stack gap="sm">
       <SectionHeader title="Saved from Wren" />
       <ListGroup>
         {steps.map((step) => (

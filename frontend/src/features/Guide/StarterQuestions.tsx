@@ -23,7 +23,7 @@ export function StarterQuestions({ onSelect }: { onSelect: (question: string) =>
       contentContainerStyle={styles.content}
     >
       <Stack gap="sm">
-        <Text variant="display" role="heading">
+        <Text variant="title" role="heading">
           What&apos;s on your mind?
         </Text>
         <Text color="textSecondary">

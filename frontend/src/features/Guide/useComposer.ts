@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { countCharacters, MAX_LENGTHS } from '../../domain/text';
 import { useAccount } from '../../hooks/useAccount';
@@ -8,24 +8,34 @@ import { COMPOSER_DRAFT_KEY } from './storedKeys';
 
 const CHARACTER_COUNT_THRESHOLD = 800;
 
-/** onSend resolves to true once it has stored the text; only then is the draft cleared. */
+/** onSend resolves to true once it has stored the text; otherwise the text returns to the field. */
 export function useComposer(onSend: (text: string) => Promise<boolean>) {
   const account = useAccount();
   const draft = useDraft(COMPOSER_DRAFT_KEY);
   const autosave = useAutosave();
   const [editedText, setEditedText] = useState<string>();
+  // Also holds what was typed while a message was being stored.
+  const latestText = useRef('');
+  const isSubmitting = useRef(false);
   const text = editedText ?? draft ?? '';
   const characterCount = countCharacters(text);
 
   function updateText(newText: string): void {
+    latestText.current = newText;
     setEditedText(newText);
     const newDraft = countCharacters(newText) > 0 ? newText : null;
     autosave.schedule(() => account.saveDraft(COMPOSER_DRAFT_KEY.name, newDraft));
   }
 
   async function submitText(): Promise<void> {
-    if (!(await onSend(text))) return;
-    updateText('');
+    // A second tap can arrive before the first has rendered.
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
+    latestText.current = '';
+    setEditedText('');
+    const isStored = await onSend(text);
+    isSubmitting.current = false;
+    updateText(isStored ? latestText.current : text + latestText.current);
     await autosave.flush();
   }
 

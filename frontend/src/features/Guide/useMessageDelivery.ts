@@ -34,7 +34,7 @@ export function useMessageDelivery(lastMessage: UnsentMessage | undefined): Mess
     paywallReason: 'chat',
   });
   const [attempts, setAttempts] = useState<MessageDelivery['attempts']>({});
-  // A second tap can arrive before the first has rendered.
+  // Two taps on a starter question must send one message.
   const isStoring = useRef(false);
 
   function setAttempt(messageId: string, attempt: DeliveryAttempt | undefined): void {
