@@ -18,7 +18,7 @@ export function ReportThanks() {
     >
       <EmptyState
         title={TITLE}
-        message="Your report was sent. It isn't read right away, so if you need help now, please reach out."
+        message="Your report was sent. It may not be read right away, so don't wait on it if you need help now."
       >
         <TextLink
           label="Get support"
