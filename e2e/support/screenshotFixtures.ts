@@ -21,6 +21,21 @@ async function emulatePhone(page: Page, session: CDPSession, { width, height, in
   await page.setViewportSize({ width, height });
 }
 
+/**
+ * Chromium drops a media query's change event when `matches` is read before the next frame, which
+ * useColorScheme does on every render in the browser. A second list that nothing reads relays it.
+ */
+function relayMediaQueryChanges(): void {
+  const matchMedia = window.matchMedia.bind(window);
+  window.matchMedia = (query) => {
+    const queryList = matchMedia(query);
+    matchMedia(query).addEventListener('change', ({ matches, media }) => {
+      queryList.dispatchEvent(new MediaQueryListEvent('change', { matches, media }));
+    });
+    return queryList;
+  };
+}
+
 /** Repeats until two consecutive images are equal; a continuous animation yields the last one. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
   let image = await page.screenshot({ animations: 'disabled' });
@@ -67,6 +82,7 @@ async function captureState(browser: Browser, page: Page, session: CDPSession, n
 export const test = base.extend<{ capture: (name: string) => Promise<void> }>({
   capture: async ({ browser, page }, use) => {
     mkdirSync(VARIANT_DIRECTORY, { recursive: true });
+    await page.addInitScript(relayMediaQueryChanges);
     const session = await page.context().newCDPSession(page);
     await emulatePhone(page, session, LARGE_PHONE);
     await use((name) => captureState(browser, page, session, name));
