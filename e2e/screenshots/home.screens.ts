@@ -15,6 +15,7 @@ test("Home with today's task", async ({ page, device, startSignedIn, capture }) 
 
   await device.goOffline();
   await getButton(page, 'Skip').click();
+  await expect(getButton(page, 'Bring it back')).toBeVisible();
   await getVisibleText(page, "You're offline").scrollIntoViewIfNeeded();
   await capture('home-skipped-offline');
 

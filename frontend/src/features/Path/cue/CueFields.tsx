@@ -2,12 +2,13 @@ import Bell from 'lucide-react-native/icons/bell';
 
 import { ChoiceChips, type ChoiceOption } from '../../../components/ChoiceChips';
 import { DateTimeRow } from '../../../components/DateTimeRow';
+import { LimitedTextField } from '../../../components/LimitedTextField';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { TextField } from '../../../components/TextField';
 import { formatClockTime } from '../../../domain/dateFormat';
 import { type CueChoice, type CueValues, validateCue } from '../../../domain/taskCue';
+import { MAX_LENGTHS } from '../../../domain/text';
 import { useReminderPermission } from '../../../hooks/useReminderPermission';
 import { useServices } from '../../../hooks/useRuntime';
 import { NOTIFICATIONS_OFF_MESSAGE } from './useSaveCue';
@@ -52,12 +53,12 @@ export function CueFields({ values, onChange }: CueFieldsProps) {
         }}
       />
       {values.choice === 'custom' && (
-        <TextField
+        <LimitedTextField
           label="Your moment"
           placeholder="when the kids are asleep"
           autoCapitalize="none"
           autoFocus={values.customCue === ''}
-          returnKeyType="done"
+          limit={MAX_LENGTHS.cue}
           value={values.customCue}
           error={validateCue(values)}
           onChangeText={(customCue) => {

@@ -1,6 +1,7 @@
 import { FormSheet } from '../../../components/FormSheet';
-import { TextField } from '../../../components/TextField';
+import { LimitedTextField } from '../../../components/LimitedTextField';
 import { NEW_HABIT_VALUES, validateHabit } from '../../../domain/habits';
+import { MAX_LENGTHS } from '../../../domain/text';
 import { useSaveChange } from '../../../hooks/useSaveChange';
 import { useSheetForm } from '../../../hooks/useSheetForm';
 
@@ -33,10 +34,10 @@ export function HabitNameSheet({ isOpen, initialName, onSaved, onClose }: HabitN
       form={form}
       onClose={onClose}
     >
-      <TextField
+      <LimitedTextField
         label="Habit name"
         hint="Every day to begin with. You can change the days in Habits."
-        returnKeyType="done"
+        limit={MAX_LENGTHS.habitName}
         value={form.values.name}
         error={form.errors?.name}
         onChangeText={(name) => {
