@@ -6,6 +6,9 @@ import { SMTPServer } from 'smtp-server';
 
 const LOOPBACK_HOST = '127.0.0.1';
 
+/** Mail to this address is refused with a 550, as for a mailbox that does not exist. */
+export const REFUSED_ADDRESS = 'refused@example.com';
+
 export interface MailMessage {
   to: string;
   subject: string;
@@ -22,6 +25,9 @@ function createSmtpServer(storeMessage: (message: MailMessage) => void): SMTPSer
   return new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo({ address }, _session, callback) {
+      callback(address === REFUSED_ADDRESS ? new Error('Mailbox unavailable') : null);
+    },
     onData(stream, session, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         for (const { address } of session.envelope.rcptTo) {
