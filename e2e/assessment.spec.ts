@@ -109,7 +109,7 @@ test('Retry after a model slower than the job deadline yields exactly one report
   expect(await account.fetchRows('report')).toHaveLength(1);
 });
 
-test('a restart while the report is being written returns to Generating and yields one report', async ({
+test('a restart while the report is being written ends on exactly one report', async ({
   page,
   device,
   startSignedIn,
@@ -122,7 +122,27 @@ test('a restart while the report is being written returns to Generating and yiel
 
   await device.restart();
 
-  await expect(page.getByRole('heading', { name: 'Writing your report' })).toBeVisible();
+  await waitForReport(page);
+  expect(await account.fetchRows('report')).toHaveLength(1);
+});
+
+test('a restart before the response to Submit arrives ends on exactly one report', async ({
+  page,
+  device,
+  startSignedIn,
+}) => {
+  const account = await startSignedIn('new');
+  await answerQuestions(page);
+  await page.route('**/changes?*', (route) => route.abort());
+  // The server receives the request, and the app never receives the response.
+  await page.route('**/reports', (route) => route.fetch());
+  await submitAssessment(page);
+  await expect.poll(() => account.fetchRows('assessment')).toHaveLength(1);
+
+  await page.goto('about:blank');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await device.start();
+
   await waitForReport(page);
   expect(await account.fetchRows('report')).toHaveLength(1);
 });

@@ -9,6 +9,8 @@ export interface AssessmentState {
   stage: AssessmentStage;
   /** The stored draft, or one restored from synced answers. Null in the idle stage. */
   draft: AssessmentDraft | null;
+  /** True for a submitted draft whose response this device never received. */
+  isUnconfirmed: boolean;
   flaggedQuestionIds: string[];
   /** The report of the current assessment, once it exists. */
   reportId: string | null;
@@ -17,6 +19,7 @@ export interface AssessmentState {
 const EMPTY_STATE: AssessmentState = {
   stage: 'idle',
   draft: null,
+  isUnconfirmed: false,
   flaggedQuestionIds: [],
   reportId: null,
 };
@@ -51,6 +54,7 @@ export function useAssessmentState(): AssessmentState | undefined {
   return {
     stage,
     draft: stage === 'idle' ? null : draft,
+    isUnconfirmed: draft.isSubmitted && assessment === null,
     flaggedQuestionIds: assessment?.flaggedQuestionIds ?? [],
     reportId: reports[0]?.id ?? null,
   };

@@ -16,7 +16,8 @@ function useCurrentRoute(): LaunchRoute | undefined {
   const hasLaunched = useSetting(HAS_LAUNCHED_KEY);
 
   if (!state || latestReport === undefined || hasLaunched === undefined) return undefined;
-  if (state.stage === 'writing') return 'Generating';
+  // If the app ended before the response arrived, the job may be running all the same.
+  if (state.stage === 'writing' || state.isUnconfirmed) return 'Generating';
   return state.stage === 'idle' && !latestReport && !hasLaunched ? 'AssessmentIntro' : null;
 }
 

@@ -40,7 +40,7 @@ function ComparisonView({ report, previousReport }: ComparisonViewProps) {
         aria-label="Root"
         gap="none"
         isWrapping
-        style={{ columnGap: SPACING.sm }}
+        style={{ columnGap: SPACING.xs }}
       >
         {ROOTS.map((root) => (
           <RootChip

@@ -29,7 +29,7 @@ export function RootComparison({ root, report, previousReport }: RootComparisonP
     <Entrance key={root}>
       <Stack gap="xxl">
         <Card variant="hero">
-          <Row justify="space-between" isWrapping>
+          <Row gap="sm">
             <LevelColumn {...earlierSide} root={root} />
             <Icon icon={ArrowRight} color="textMuted" />
             <LevelColumn {...laterSide} root={root} />
@@ -63,8 +63,15 @@ function LevelColumn({ label, color, report, root }: ComparisonSide & { root: Ro
   const levelName = getLevelName(report.rootLevels[root]);
 
   return (
-    <Stack accessible role="group" aria-label={`${label}, ${date}: ${levelName}`} gap="xs">
-      <Text variant="caption" color="textMuted">
+    <Stack
+      accessible
+      role="group"
+      aria-label={`${label}, ${date}: ${levelName}`}
+      gap="xs"
+      align="center"
+      isFlexible
+    >
+      <Text variant="caption" color="textMuted" align="center">
         {date}
       </Text>
       <Text variant="title" color={color}>

@@ -21,6 +21,11 @@ describe('useLaunchRoute', () => {
   test.each([
     ['a first launch', {}, 'AssessmentIntro'],
     ['a draft', { drafts }, 'null'],
+    [
+      'a lost response',
+      { drafts: { [DRAFT_KEY.name]: buildDraft({ isSubmitted: true }) } },
+      'Generating',
+    ],
     ['a report', { rows: [buildReport()] }, 'null'],
     ['a running job', { rows: buildAssessmentWithAnswers({ status: 'submitted' }) }, 'Generating'],
   ])('selects the route for %s', async (_description, options, expectedRoute) => {
