@@ -28,8 +28,11 @@ function readDraft(account: Account) {
   return selectValue(account.database.orm, drafts, DRAFT_KEY.name);
 }
 
-function enterAnswer(text: string): void {
+/** The blur saves at once, so that no autosave timer fires later in the test. */
+async function enterAnswer(text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText('Your answer'), text);
+  fireEvent(screen.getByLabelText('Your answer'), 'blur');
+  await waitForIdle();
 }
 
 async function pressButton(name: string): Promise<void> {
@@ -41,7 +44,7 @@ describe('answering', () => {
   test('a 19-character answer shows an error and does not advance', async () => {
     await renderWithFakes(<QuestionScreen />);
 
-    enterAnswer('a'.repeat(19));
+    await enterAnswer('a'.repeat(19));
     await pressButton('Next');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Say a little more.');
@@ -51,7 +54,7 @@ describe('answering', () => {
   test('an over-limit answer is refused and kept whole', async () => {
     await renderWithFakes(<QuestionScreen />);
 
-    enterAnswer('a'.repeat(1550));
+    await enterAnswer('a'.repeat(1550));
     await pressButton('Next');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/over the limit/);
@@ -91,7 +94,7 @@ describe('answering', () => {
   test('"Skip to the end" is absent while an answer is invalid', async () => {
     await renderDraft({ questionIndex: 4 });
 
-    enterAnswer('Short');
+    await enterAnswer('Short');
 
     expect(screen.queryByRole('button', { name: 'Skip to the end' })).not.toBeOnTheScreen();
   });
@@ -101,7 +104,7 @@ describe('saving', () => {
   test('typed text is saved without a press', async () => {
     const { getAccount } = await renderWithFakes(<QuestionScreen />);
 
-    enterAnswer('Half a');
+    fireEvent.changeText(screen.getByLabelText('Your answer'), 'Half a');
 
     await screen.findByText('Saved on this phone');
     expect(await readDraft(getAccount())).toMatchObject({
@@ -113,9 +116,7 @@ describe('saving', () => {
     const answerTexts = { self_direction_1: 'Half a' };
     const { getAccount } = await renderDraft({ questionIndex: 0, answerTexts });
 
-    enterAnswer('');
-    fireEvent(screen.getByLabelText('Your answer'), 'blur');
-    await waitForIdle();
+    await enterAnswer('');
 
     expect(await readDraft(getAccount())).toBeNull();
   });
@@ -124,9 +125,7 @@ describe('saving', () => {
     const { services } = await renderWithFakes(<QuestionScreen />);
     services.databases.writeError = new Error('disk full');
 
-    enterAnswer('Half a');
-    fireEvent(screen.getByLabelText('Your answer'), 'blur');
-    await waitForIdle();
+    await enterAnswer('Half a');
 
     expect(screen.getByText('Not saved')).toBeOnTheScreen();
     expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('Half a');
@@ -170,7 +169,7 @@ describe('submitting', () => {
 
   test('text edited after its report arrived is sent as a new assessment', async () => {
     const { api, receiveRows } = await renderDraft();
-    enterAnswer('I changed my mind about this one.');
+    await enterAnswer('I changed my mind about this one.');
     await receiveRows(buildAssessmentWithAnswers({ status: 'reported' }));
 
     await pressButton('Submit');
