@@ -24,7 +24,9 @@ from understory.structured_logging import configure_logging
 @click.group()
 def main() -> None:
     configure_logging(load_settings().log_level)
-    logging.getLogger("werkzeug").setLevel(logging.WARNING)  # The API logs its own requests.
+    # Their routine lines would bury the API's own request log and the sign-in codes.
+    for logger_name in ("alembic", "celery", "httpx2", "kombu", "werkzeug"):
+        logging.getLogger(logger_name).setLevel(logging.WARNING)
 
 
 @main.command()

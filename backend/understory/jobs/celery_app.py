@@ -5,6 +5,7 @@ from typing import Any
 import structlog
 from celery import Celery, Task
 from celery.schedules import crontab
+from celery.signals import setup_logging
 from flask import Flask
 
 from understory.adapters.job_queue import build_celery_config
@@ -34,6 +35,11 @@ BEAT_SCHEDULE: dict[str, dict[str, object]] = {
 }
 
 
+@setup_logging.connect
+def keep_logging_configuration(**_: object) -> None:
+    """Exist as a receiver; without one, Celery replaces LOG_LEVEL and adds plain-text handlers."""
+
+
 def create_celery(app: Flask) -> Celery:
     """Return a Celery application whose tasks run in an application context of app."""
 
@@ -57,8 +63,6 @@ def create_celery(app: Flask) -> Celery:
         worker_concurrency=settings.worker_concurrency,
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
-        worker_hijack_root_logger=False,
-        worker_redirect_stdouts=False,
     )
     celery.set_default()
     return celery
