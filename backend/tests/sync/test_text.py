@@ -32,6 +32,12 @@ def test_entry_text_is_stored_unchanged(device, row_id, text):
     assert device.pull_texts() == [text]
 
 
+def test_entry_with_unbounded_whitespace_is_rejected(device, row_id):
+    result = device.push_item(build_entry_item(row_id, "a" + " " * 20_000))
+
+    assert (result["status"], result["code"]) == ("rejected", "invalid_item")
+
+
 def test_nul_and_lone_surrogates_are_sanitized(device, row_id):
     device.push_item(build_entry_item(row_id, "a\0b\ud83d"))
 

@@ -19,12 +19,16 @@ def get_cipher() -> MultiFernet:
     return cast(MultiFernet, current_app.extensions["cipher"])
 
 
+def encrypt_text(text: str | None) -> bytes | None:
+    return None if text is None else get_cipher().encrypt(text.encode())
+
+
 class EncryptedText(TypeDecorator[str]):
     impl = LargeBinary
     cache_ok = True
 
     def process_bind_param(self, value: str | None, _dialect: Dialect) -> bytes | None:
-        return None if value is None else get_cipher().encrypt(value.encode())
+        return encrypt_text(value)
 
     def process_result_value(self, value: bytes | None, _dialect: Dialect) -> str | None:
         return None if value is None else get_cipher().decrypt(value).decode()

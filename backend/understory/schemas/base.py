@@ -1,6 +1,6 @@
 """Base models and scalar types of the wire format."""
 
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from typing import Annotated
 
 from pydantic import (
@@ -20,6 +20,8 @@ from understory.domain.instants import format_instant, truncate_to_milliseconds
 from understory.domain.text import measure_text, sanitize_text, trim_text
 
 UUID_PATTERN = r"[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}"
+# Journal text and notes are stored untrimmed, so their surrounding whitespace needs its own bound.
+MAX_PADDING_LENGTH = 10_000
 
 
 class RequestModel(BaseModel):
@@ -50,11 +52,16 @@ def _require_iso_prefix(value: object) -> object:
     return value
 
 
+def _normalize_instant(instant: datetime) -> datetime:
+    """Convert to UTC, because ISO 8601 allows offsets that PostgreSQL refuses."""
+    return truncate_to_milliseconds(instant.astimezone(UTC))
+
+
 def limit_length(minimum: int, maximum: int) -> AfterValidator:
     """Return a validator of a text's length in code points after trimming."""
 
     def validate_length(text: str) -> str:
-        if not minimum <= measure_text(text) <= maximum:
+        if len(text) > maximum + MAX_PADDING_LENGTH or not minimum <= measure_text(text) <= maximum:
             raise ValueError(f"expected {minimum} to {maximum} characters")
         return text
 
@@ -68,7 +75,7 @@ Uuid = Annotated[str, StringConstraints(pattern=f"^{UUID_PATTERN}$")]
 TimeOfDay = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 RequestDate = Annotated[date, BeforeValidator(_require_iso_prefix)]
 RequestInstant = Annotated[
-    AwareDatetime, BeforeValidator(_require_iso_prefix), AfterValidator(truncate_to_milliseconds)
+    AwareDatetime, BeforeValidator(_require_iso_prefix), AfterValidator(_normalize_instant)
 ]
 
 # Response scalar.

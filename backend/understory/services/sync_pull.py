@@ -85,9 +85,11 @@ def _load_rows(
     connection: Connection, tables: list[Table], page: dict[str, int], *, is_subscriber: bool
 ) -> Iterator[Row]:
     for table in tables:
-        for row in connection.execute(_PAGE_QUERIES[table], page).all():
+        result = connection.execute(_PAGE_QUERIES[table], page)
+        column_names = tuple(result.keys())
+        for row in result.all():
             if table is TOMBSTONE_TABLE:
                 yield serialize_tombstone(row.entity, row.id, row.version)
             else:
-                entity = _ENTITY_BY_TABLE[table]
-                yield serialize_values(entity, row._asdict(), is_subscriber=is_subscriber)
+                values = dict(zip(column_names, row, strict=True))  # Faster than Row._asdict.
+                yield serialize_values(_ENTITY_BY_TABLE[table], values, is_subscriber=is_subscriber)

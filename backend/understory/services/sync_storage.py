@@ -6,12 +6,13 @@ from functools import cache
 from typing import Any
 
 from sqlalchemy import ColumnElement, Executable, Table, Text, any_, bindparam, delete, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from understory.domain.enums import Entity
 from understory.domain.sync.model import Change, RowKey, RowSet
 from understory.domain.sync.rules import DELETABLE_ENTITIES, get_parent_key, get_text_field
 from understory.models import TABLE_BY_ENTITY, TOMBSTONE_TABLE, db
+from understory.services.bulk_upsert import upsert_rows
 from understory.services.user_transaction import UserTransaction
 
 # The column through which a change affects rows other than its own.
@@ -64,8 +65,7 @@ def _write_rows(transaction: UserTransaction, rows: RowSet, entity: Entity, ids:
         rows.live_rows[entity, row_id] = (
             null_values | rows.live_rows[entity, row_id] | {"version": version}
         )
-    values = [rows.live_rows[entity, row_id] for row_id in ids]
-    db.session.connection().execute(_build_upsert(table), values)
+    upsert_rows(table, (rows.live_rows[entity, row_id] for row_id in ids))
 
 
 def _delete_rows(
@@ -80,7 +80,7 @@ def _delete_rows(
         tombstones.append({"user_id": user_id, "entity": entity, "id": row_id, "version": version})
     connection = db.session.connection()
     connection.execute(delete(table).where(_match_ids(table)), {"owner_id": user_id, "ids": ids})
-    connection.execute(_build_upsert(TOMBSTONE_TABLE), tombstones)
+    upsert_rows(TOMBSTONE_TABLE, tombstones)
 
 
 def _get_dependents_key(change: Change) -> RowKey | None:
@@ -113,10 +113,3 @@ def _build_select(entity: Entity) -> Executable:
     if entity in _DEPENDENT_COLUMN_NAMES:
         conditions.append(_match_ids(table, _DEPENDENT_COLUMN_NAMES[entity], "source_ids"))
     return select(table).where(or_(*conditions))
-
-
-@cache
-def _build_upsert(table: Table) -> Executable:
-    statement = insert(table)
-    new_values = {column.name: column for column in statement.excluded if not column.primary_key}
-    return statement.on_conflict_do_update(constraint=table.primary_key, set_=new_values)
