@@ -20,6 +20,8 @@ from understory.settings import Settings
 
 MAX_BODY_BYTES = 1024 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+# The timeout frees a user's lock whose holder lost power or network, and so never disconnects.
+DATABASE_SESSION_OPTIONS = "-c timezone=UTC -c idle_in_transaction_session_timeout=60s"
 
 
 def create_app(settings: Settings, adapters: Adapters) -> Flask:
@@ -48,7 +50,7 @@ def _register_database(app: Flask, settings: Settings) -> None:
         "pool_pre_ping": True,  # Replaces connections that a PostgreSQL restart closed.
         "pool_size": settings.database_pool_size,
         "max_overflow": 0,
-        "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+        "connect_args": {"connect_timeout": 5, "options": DATABASE_SESSION_OPTIONS},
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

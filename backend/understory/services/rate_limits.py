@@ -12,13 +12,20 @@ from understory.errors import ApiError, ErrorCode
 from understory.services.keyed_hash import compute_keyed_hash
 from understory.settings import Settings
 
+# Some limits are counted while the user's row is locked and a database connection is held.
+REDIS_TIMEOUT_SECONDS = 1
+
 
 def register_rate_limiter(app: Flask, settings: Settings) -> None:
     app.extensions["rate_limiter"] = Limiter(
         get_remote_address,
         app=app,
         storage_uri=settings.redis_url,
-        storage_options={"key_prefix": f"{settings.redis_key_prefix}limits"},
+        storage_options={
+            "key_prefix": f"{settings.redis_key_prefix}limits",
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        },
     )
 
 
