@@ -19,9 +19,10 @@ ROOT_KEYS = [
 EXPECTED_IDS = [f"{root_key}_{number}" for root_key in ROOT_KEYS for number in (1, 2, 3)]
 BANNED_TEXT_PATTERN = re.compile(r"\b(?:why|just|should)\b|[!—'\"]", re.IGNORECASE)
 
-parametrize_questions = pytest.mark.parametrize(
-    "question", QUESTIONS, ids=lambda question: question["id"]
-)
+
+def find_violations(is_valid):
+    """Return the id of every question for which is_valid is false."""
+    return [question["id"] for question in QUESTIONS if not is_valid(question)]
 
 
 def test_each_root_has_three_questions_in_root_order():
@@ -33,31 +34,23 @@ def test_text_is_unique(field_name):
     assert len({question[field_name] for question in QUESTIONS}) == len(QUESTIONS)
 
 
-@parametrize_questions
-def test_question_has_expected_fields(question):
-    assert set(question) == {"id", "root", "prompt", "hint"}
+def test_questions_have_expected_fields():
+    assert find_violations(lambda question: set(question) == {"id", "root", "prompt", "hint"}) == []
 
 
-@parametrize_questions
-def test_root_matches_id_prefix(question):
-    assert question["root"] == question["id"].rpartition("_")[0]
+def test_roots_match_id_prefixes():
+    assert find_violations(lambda question: question["root"] == question["id"][:-2]) == []
 
 
-@parametrize_questions
-def test_prompt_is_one_question(question):
-    assert re.fullmatch(r"[^.?]+\?", question["prompt"])
+def test_each_prompt_is_one_question():
+    assert find_violations(lambda question: re.fullmatch(r"[^.?]+\?", question["prompt"])) == []
 
 
-@parametrize_questions
-def test_prompt_has_at_most_25_words(question):
-    assert len(question["prompt"].split()) <= 25
+@pytest.mark.parametrize(("field_name", "max_word_count"), [("prompt", 25), ("hint", 20)])
+def test_text_is_within_its_word_limit(field_name, max_word_count):
+    assert find_violations(lambda each: 1 <= len(each[field_name].split()) <= max_word_count) == []
 
 
-@parametrize_questions
-def test_hint_has_1_to_20_words(question):
-    assert 1 <= len(question["hint"].split()) <= 20
-
-
-@parametrize_questions
-def test_text_has_no_banned_word_or_punctuation(question):
-    assert BANNED_TEXT_PATTERN.findall(f"{question['prompt']} {question['hint']}") == []
+@pytest.mark.parametrize("field_name", ["prompt", "hint"])
+def test_text_has_no_banned_word_or_punctuation(field_name):
+    assert find_violations(lambda each: not BANNED_TEXT_PATTERN.search(each[field_name])) == []
