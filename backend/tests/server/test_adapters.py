@@ -3,8 +3,9 @@ from email import message_from_bytes
 import pytest
 from structlog.testing import capture_logs
 
+from dev.loopback import SmtpServer, serve_in_thread
 from tests.factories import generate_id
-from tests.server.loopback import SmtpHandler, reserve_refusing_port, serve_in_thread
+from tests.server.loopback import reserve_refusing_port
 from tests.sync_client import SyncClient, build_habit_item
 from understory.adapters.email import EmailDeliveryError, SmtpEmailSender
 from understory.adapters.job_queue import CeleryJobQueue
@@ -13,7 +14,7 @@ from understory.adapters.live_updates import SocketIoLiveUpdates
 
 @pytest.fixture
 def smtp_server():
-    with serve_in_thread(SmtpHandler, messages=[]) as server:
+    with serve_in_thread(SmtpServer()) as server:
         yield server
 
 

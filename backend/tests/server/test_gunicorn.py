@@ -12,9 +12,10 @@ from urllib.request import Request, urlopen
 import pytest
 from pydantic import SecretStr
 
+from dev.loopback import ObjectStoreServer, serve_in_thread
 from tests.factories import create_auth_headers, create_habit, create_journal_entry, create_user
 from tests.full_account import MARKER
-from tests.server.loopback import LiveConnection, ObjectStoreHandler, serve_in_thread
+from tests.server.loopback import LiveConnection
 from understory.adapters.live_updates import SocketIoLiveUpdates
 
 
@@ -26,7 +27,7 @@ def format_variable(value):
 
 @pytest.fixture(scope="module")
 def object_store():
-    with serve_in_thread(ObjectStoreHandler, objects={}) as server:
+    with serve_in_thread(ObjectStoreServer()) as server:
         yield server
 
 
