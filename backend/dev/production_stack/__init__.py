@@ -1,0 +1,1 @@
+"""The production entry points on servers of their own, for fault tests and benchmarks."""
