@@ -48,15 +48,18 @@ export async function unlockApp(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Unlock', exact: true }).click();
 }
 
-/** Lists the account databases in the browser's private file system that contain `text`. */
+/** Lists the files that contain `text` in the browser's private file system, where SQLite writes. */
 export function listFilesContaining(page: Page, text: string): Promise<string[]> {
   return page.evaluate(async (expectedText) => {
     async function searchDirectory(directory: FileSystemDirectoryHandle): Promise<string[]> {
       const fileNames: string[] = [];
       for await (const handle of directory.values()) {
-        if (handle.kind === 'directory') fileNames.push(...(await searchDirectory(handle)));
-        else if ((await (await handle.getFile()).text()).includes(expectedText))
-          fileNames.push(handle.name);
+        if (handle instanceof FileSystemDirectoryHandle) {
+          fileNames.push(...(await searchDirectory(handle)));
+        } else if (handle instanceof FileSystemFileHandle) {
+          const file = await handle.getFile();
+          if ((await file.text()).includes(expectedText)) fileNames.push(file.name);
+        }
       }
       return fileNames;
     }

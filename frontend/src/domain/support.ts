@@ -90,7 +90,7 @@ export const SUPPORT_COUNTRIES: SupportCountry[] = [
 const HELPLINE_DIRECTORY: SupportContact = {
   kind: 'directory',
   title: 'Find a helpline',
-  subtitle: 'Every country, at findahelpline.com',
+  subtitle: 'By country, at findahelpline.com',
   url: 'https://findahelpline.com',
   address: 'findahelpline.com',
 };

@@ -1,8 +1,14 @@
-import { Button } from '../../components/Button';
+import { ActivityIndicator } from 'react-native';
+
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { TextLink } from '../../components/TextLink';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { MIN_TARGET_SIZE } from '../../design/tokens';
+import { useTheme } from '../../design/useTheme';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
 import { CodeField } from './CodeField';
 import { SignInOfflineNotice } from './SignInOfflineNotice';
@@ -16,50 +22,46 @@ export function CodeScreen() {
   const resend = useResendCode(email, () => {
     form.updateCode('');
   });
-  const isCoolingDown = resend.remainingSeconds > 0;
 
   return (
-    <Screen
-      onBack={navigation.goBack}
-      overline="Sign in or join"
-      title="Check your email"
-      footer={
-        form.isPending ? (
-          <Button label="Signing in" isLoading onPress={form.retryCode} />
-        ) : (
-          <Row gap="sm" isWrapping>
-            <Button
-              isCompact
-              isFlexible
-              variant="secondary"
-              label="Change address"
-              onPress={navigation.goBack}
-            />
-            <Button
-              isCompact
-              isFlexible
-              variant="secondary"
-              label={isCoolingDown ? `Resend in ${resend.remainingSeconds}s` : 'Resend'}
-              isDisabled={isCoolingDown}
-              isLoading={resend.isPending}
-              onPress={resend.resendCode}
-            />
-          </Row>
-        )
-      }
-    >
-      <Text color="textSecondary">
-        We sent a code to <Text variant="label">{email}</Text>. It works for 10 minutes.
-      </Text>
+    <Screen onBack={navigation.goBack} overline="Sign in or join" title="Check your email">
+      <Stack gap="none">
+        <Text color="textSecondary">We sent a code to</Text>
+        <Text variant="label">{email}</Text>
+      </Stack>
       {resend.errorMessage && <Notice variant="error" message={resend.errorMessage} />}
       {form.requestError && (
         <Notice variant="error" message={form.requestError} onAction={form.retryCode} />
       )}
       <CodeField code={form.code} error={form.fieldError} onChangeText={form.updateCode} />
+      {form.isPending ? (
+        <ProgressRow message="Signing you in…" />
+      ) : (
+        <Row justify="space-between" gap="xs" isWrapping>
+          <TextLink role="button" label="Change address" onPress={navigation.goBack} />
+          {resend.waitMessage ? (
+            <Text color="textMuted">{resend.waitMessage}</Text>
+          ) : (
+            <TextLink role="button" label="Resend" onPress={resend.resendCode} />
+          )}
+        </Row>
+      )}
       {!form.requestError && <SignInOfflineNotice />}
       <Text variant="caption" color="textMuted">
-        Nothing yet? It can take a minute, and may be in your spam folder.
+        The code works for 10 minutes. If it has not arrived, look in your spam folder.
       </Text>
     </Screen>
+  );
+}
+
+function ProgressRow({ message }: { message: string }) {
+  const { colors } = useTheme();
+  useAnnouncement(message);
+
+  return (
+    <Row justify="center" style={{ minHeight: MIN_TARGET_SIZE }}>
+      <ActivityIndicator aria-hidden color={colors.accent} />
+      <Text color="textSecondary">{message}</Text>
+    </Row>
   );
 }

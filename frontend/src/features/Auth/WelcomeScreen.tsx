@@ -41,7 +41,7 @@ export function WelcomeScreen() {
             </Text>
             <Text variant="display" role="heading">
               {"You've had enough advice. "}
-              <Text variant="displayItalic">Find your next step.</Text>
+              <Text variant="displayItalic">Find your next&nbsp;step.</Text>
             </Text>
             <Text color="textSecondary">
               Fifteen minutes in your own words. An honest report. Then one small thing a day.

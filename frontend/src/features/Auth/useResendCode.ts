@@ -11,6 +11,7 @@ export function useResendCode(email: string, onSent: () => void) {
   const showToast = useToast();
   const { runRequest, isPending, error } = useRequest();
   const { remainingSeconds, restartCooldown } = useCooldown(COOLDOWN_SECONDS);
+  const cooldownMessage = remainingSeconds > 0 ? `Resend in ${remainingSeconds}s` : null;
 
   async function requestNewCode(): Promise<void> {
     if (!(await runRequest(() => session.requestCode(email)))) return;
@@ -20,8 +21,8 @@ export function useResendCode(email: string, onSent: () => void) {
   }
 
   return {
-    remainingSeconds,
-    isPending,
+    /** Replaces the Resend control; null when it can be used. */
+    waitMessage: isPending ? 'Sending…' : cooldownMessage,
     errorMessage: error && getErrorMessage(error),
     resendCode: () => void requestNewCode(),
   };

@@ -1,6 +1,5 @@
-import { CharacterCount } from '../../components/CharacterCount';
 import { FormSheet } from '../../components/FormSheet';
-import { TextField } from '../../components/TextField';
+import { LimitedTextField } from '../../components/LimitedTextField';
 import { MAX_LENGTHS } from '../../domain/text';
 import { useNameForm } from './useNameForm';
 
@@ -21,18 +20,15 @@ export function NameSheet({ isOpen, savedName, onClose }: NameSheetProps) {
       form={form}
       onClose={onClose}
     >
-      <TextField
+      <LimitedTextField
         label="Name"
         hint="Optional. A first name or a nickname is plenty."
         autoFocus
         autoCapitalize="words"
         autoComplete="given-name"
-        returnKeyType="done"
         value={form.name}
         error={form.nameError}
-        footer={
-          form.nameError && <CharacterCount text={form.name} limit={MAX_LENGTHS.displayName} />
-        }
+        limit={MAX_LENGTHS.displayName}
         onChangeText={form.updateName}
         onSubmitEditing={form.submitForm}
       />

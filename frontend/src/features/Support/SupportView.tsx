@@ -7,6 +7,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
+import { useIsCompactWindow } from '../../design/useIsCompactWindow';
 import { listSupportContacts, NOT_THERAPY_NOTICE } from '../../domain/support';
 import { useSheetState } from '../../hooks/useSheetState';
 import { ContactRow } from './ContactRow';
@@ -17,11 +18,12 @@ import { useSupportCountry } from './useSupportCountry';
 export function SupportView({ onBack }: { onBack: () => void }) {
   const { country, selectCountry } = useSupportCountry();
   const { isOpen, openSheet, closeSheet } = useSheetState();
+  const isCompact = useIsCompactWindow();
 
   return (
     <Screen
       onBack={onBack}
-      headerTrailing={<IconBadge icon={HeartHandshake} />}
+      banner={!isCompact && <IconBadge icon={HeartHandshake} size={64} />}
       title="You don't have to hold this alone"
     >
       <Text variant="reading">

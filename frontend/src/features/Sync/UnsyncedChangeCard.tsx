@@ -2,7 +2,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { StyleSheet } from 'react-native';
 
-import type { Entity } from '../../api/types';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -16,8 +15,8 @@ import { formatRelativeDate } from '../../domain/dateFormat';
 import { findTypedText, getChangeLabel, getFailureReason } from '../../domain/unsyncedChanges';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useIsOnline, useToday } from '../../hooks/useDeviceState';
-import { useRow } from '../../hooks/useRows';
 import type { QueuedItem } from '../../storage/queueQueries';
+import { useRowName } from './useRowName';
 
 const PREVIEW_LINE_COUNT = 6;
 
@@ -26,16 +25,6 @@ interface UnsyncedChangeCardProps {
   isRetrying: boolean;
   onRetry: (item: QueuedItem) => void;
   onDiscard: (item: QueuedItem) => void;
-}
-
-/** The name of the habit, task or other row that item changes. */
-function useRowName({ entity, entityId, fields }: QueuedItem): string | null | undefined {
-  const isHabitLog = entity === 'habitLog';
-  return useRow(
-    isHabitLog ? 'habit' : (entity as Entity),
-    isHabitLog ? String(fields.habitId) : entityId,
-    (row) => row && findTypedText(row),
-  );
 }
 
 export function UnsyncedChangeCard({
@@ -79,7 +68,7 @@ export function UnsyncedChangeCard({
           </Text>
         </Stack>
       </Row>
-      <Row gap="lg" isWrapping>
+      <Row gap="sm" isWrapping>
         <Button
           isCompact
           variant="secondary"
@@ -91,8 +80,9 @@ export function UnsyncedChangeCard({
           }}
         />
         {typedText && (
-          <TextLink
-            role="button"
+          <Button
+            isCompact
+            variant="secondary"
             label="Copy text"
             onPress={() => {
               copyText(typedText);
@@ -104,6 +94,7 @@ export function UnsyncedChangeCard({
             role="button"
             color="error"
             label="Discard"
+            style={styles.discard}
             onPress={() => {
               onDiscard(item);
             }}
@@ -114,4 +105,7 @@ export function UnsyncedChangeCard({
   );
 }
 
-const styles = StyleSheet.create({ card: { marginBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.md },
+  discard: { marginLeft: 'auto' },
+});

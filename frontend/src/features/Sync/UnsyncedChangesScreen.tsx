@@ -30,7 +30,7 @@ export function UnsyncedChangesScreen() {
               ? 'Your latest changes are kept here and will be sent on their own.'
               : 'Nothing here needs your attention.'
           }
-          action={{ label: 'Done', onPress: navigation.goBack }}
+          action={{ label: 'Return to Profile', onPress: navigation.goBack }}
         />
       )}
     </Screen>
