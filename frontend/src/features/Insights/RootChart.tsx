@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
 import { Row } from '../../components/Row';
+import { SPACING } from '../../design/tokens';
 import { TEXT_STYLES } from '../../design/typography';
 import { useTheme } from '../../design/useTheme';
 import { describeRootHistory, type LevelPoint } from '../../domain/rootHistory';
@@ -76,5 +77,5 @@ export function RootChart({ points, highlightedRoot }: RootChartProps) {
 const styles = StyleSheet.create({
   plot: { height: PLOT_HEIGHT, overflow: 'hidden', pointerEvents: 'none' },
   levelLabel: { ...TEXT_STYLES.caption, width: Y_AXIS_WIDTH, fontSize: 12, textAlign: 'left' },
-  xAxis: { paddingLeft: Y_AXIS_WIDTH },
+  xAxis: { paddingLeft: Y_AXIS_WIDTH, paddingTop: SPACING.xs },
 });

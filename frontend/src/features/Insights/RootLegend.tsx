@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RootChip } from '../../components/RootChip';
+import { SPACING } from '../../design/tokens';
 import { type Root, ROOT_NAMES, ROOT_SHORT_NAMES, ROOTS } from '../../domain/roots';
 
 interface RootLegendProps {
@@ -29,4 +30,7 @@ export function RootLegend({ highlightedRoot, onSelect }: RootLegendProps) {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 } });
+const styles = StyleSheet.create({
+  // The negative margin lets the first two chips share a row on a 320-point screen.
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginRight: -SPACING.sm },
+});

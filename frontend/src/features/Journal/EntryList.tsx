@@ -22,7 +22,7 @@ function NoResults() {
       <EmptyState
         illustration={<IconBadge icon={Search} size={64} />}
         title={NO_RESULTS_TITLE}
-        message="Try fewer words, or just the start of one."
+        message="Try fewer or shorter words."
       />
     </Stack>
   );
