@@ -1,0 +1,14 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { Account } from './account';
+
+export async function openInsights(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Insights' }).click();
+  await expect(page.getByRole('heading', { name: /Your six roots|See your roots/ })).toBeVisible();
+}
+
+/** Gives account a year's subscription and AI consent, without the screens that ask for them. */
+export async function enableLetters(account: Account): Promise<void> {
+  await account.api.POST('/subscription', { body: { receipt: 'sandbox:yearly:now' } });
+  await account.api.PATCH('/account', { body: { aiConsent: true } });
+}
