@@ -24,6 +24,7 @@ const ports = {
   smtp: basePort + 25,
   mail: basePort + 26,
   model: basePort + 30,
+  sentry: basePort + 40,
   preview: basePort + 80,
 };
 
