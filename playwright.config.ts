@@ -35,6 +35,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '**/*.spec.ts' },
+    { name: 'benchmarks', testMatch: 'benchmarks/*.bench.ts', timeout: 1_200_000 },
     {
       name: 'screenshots',
       testMatch: 'screenshots/*.screens.ts',
