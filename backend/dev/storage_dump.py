@@ -13,7 +13,7 @@ from understory.runtime import get_settings
 
 
 def print_commands(monitor: Monitor, key_prefix: str) -> None:
-    for event in monitor.listen():
+    for event in monitor.listen():  # type: ignore[no-untyped-call]
         if key_prefix in event["command"]:
             sys.stdout.write(f"redis {event['command']!a}\n")
 
@@ -29,7 +29,9 @@ def print_rows() -> None:
 def main() -> None:
     with create_dev_app().app_context():
         settings = get_settings()
-        monitor = Redis.from_url(str(settings.redis_url), socket_timeout=None).monitor().__enter__()
+        client = Redis.from_url(str(settings.redis_url), socket_timeout=None)
+        # The monitor is never closed: its thread blocks on the connection until the process ends.
+        monitor = client.monitor().__enter__()  # type: ignore[no-untyped-call]
         arguments = (monitor, settings.redis_key_prefix)
         Thread(target=print_commands, args=arguments, daemon=True).start()
         sys.stdout.write("ready\n")
