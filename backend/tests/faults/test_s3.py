@@ -18,14 +18,20 @@ ACCESS_KEY_ID, SECRET_ACCESS_KEY = "understory", "test-secret-access-key"
 
 
 def build_seaweedfs_command(s3_port):
+    """Use "weed server", because the admin ports of "weed mini" ignore -ip.bind."""
     ports = {"s3.port": s3_port, "s3.port.grpc": find_free_port(), "s3.port.iceberg": 0} | {
         f"{component}.{option}": find_free_port()
-        for component in ("master", "volume", "filer", "admin")
+        for component in ("master", "volume", "filer")
         for option in ("port", "port.grpc")
     }
     return [
-        *["weed", "mini", "-dir=.", "-ip=127.0.0.1", "-ip.bind=127.0.0.1"],
-        *["-master.telemetry=false", "-webdav=false", "-admin.ui=false"],
+        *["weed", "server", "-s3", "-dir=.", "-ip=127.0.0.1", "-ip.bind=127.0.0.1"],
+        *[
+            "-master.telemetry=false",
+            "-master.peers=none",
+            "-master.volumeSizeLimitMB=64",
+            "-volume.max=0",
+        ],
         *["-filer.localSocket=filer.sock", "-s3.localSocket=s3.sock"],
         *[f"-{option}={port}" for option, port in ports.items()],
     ]

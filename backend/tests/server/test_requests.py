@@ -1,6 +1,8 @@
 import pytest
 
+from tests.factories import generate_id
 from tests.full_account import MARKER
+from tests.sync_client import SyncClient, build_entry_item
 
 
 @pytest.mark.parametrize(
@@ -25,6 +27,23 @@ def test_sync_accepts_a_body_above_the_general_limit(client, headers):
     body = b'{"items": []}' + b" " * 2 * 1024 * 1024
 
     assert client.post("/sync", data=body, headers=headers).status_code == 200
+
+
+@pytest.mark.parametrize("value", [b"{}", b"[]", b'""', b"0"])
+def test_body_of_a_million_small_values_is_refused(client, headers, value):
+    body = b'{"items": [' + b",".join([value] * 1_000_000) + b"]}"
+
+    response = client.post("/sync", data=body, headers=headers)
+
+    assert (response.status_code, response.json["code"]) == (413, "payload_too_large")
+
+
+def test_full_batch_of_text_that_resembles_json_is_accepted(client, headers):
+    items = [build_entry_item(generate_id(), '{"[\\,' * 500) for _ in range(500)]
+
+    results = SyncClient(client, headers).push_items(*items)
+
+    assert {result["status"] for result in results} == {"applied"}
 
 
 def test_validation_error_names_the_field_and_not_the_value(client):

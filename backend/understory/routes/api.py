@@ -1,6 +1,5 @@
 """The decorator that validates a route's input and describes the route in OpenAPI."""
 
-import json
 from typing import Any
 
 import flask
@@ -11,17 +10,10 @@ from spectree.plugins.base import Context
 from spectree.plugins.flask_plugin import FlaskPlugin
 
 from understory.errors import ApiError, ErrorCode
+from understory.routes.json_body import read_json_body
 from understory.schemas.errors import ErrorResponse
 
 MAX_REPORTED_FIELD_COUNT = 20
-
-
-def _read_json_body(request: flask.Request) -> object:
-    try:
-        # The standard parser accepts lone surrogates, which the schemas then replace.
-        return json.loads(request.get_data())
-    except (ValueError, RecursionError) as error:
-        raise ApiError(ErrorCode.VALIDATION_FAILED) from error
 
 
 def _validate_input(model: type[BaseModel], value: object) -> BaseModel:
@@ -38,7 +30,7 @@ class ApiPlugin(FlaskPlugin):
     def request_validation(self, request: flask.Request, query: Any, json: Any, *_: Any) -> None:  # noqa: ANN401
         request.context = Context(  # type: ignore[attr-defined]
             _validate_input(query, request.args.to_dict()) if query else None,
-            _validate_input(json, _read_json_body(request)) if json else None,
+            _validate_input(json, read_json_body(request)) if json else None,
             None,
             None,
             None,
