@@ -1,9 +1,7 @@
+import vectors from '../../../../test-vectors/letter-week.json';
 import { formatWeekRange, getPreviousWeekStart, splitParagraphs } from '../letters';
 
-test.each([
-  ['2027-03-08', '2027-03-01'],
-  ['2027-03-14', '2027-03-01'],
-])('on %s the last complete week started on %s', (today, expectedWeekStart) => {
+test.each(vectors)('getPreviousWeekStart: $name', ({ today, expectedWeekStart }) => {
   expect(getPreviousWeekStart(today)).toBe(expectedWeekStart);
 });
 

@@ -1,3 +1,4 @@
+import vectors from '../../../../test-vectors/path-day-number.json';
 import { getCurrentDayNumber, getDayState } from '../pathDays';
 import { formatOpeningDate, formatTaskTiming } from '../pathLabels';
 
@@ -6,16 +7,8 @@ function getDateInZone(instant: string, timeZone: string): string {
 }
 
 describe('getCurrentDayNumber', () => {
-  test('is 1 on the start date', () => {
-    expect(getCurrentDayNumber('2027-03-01', '2027-03-01')).toBe(1);
-  });
-
-  test('is 1 while the device date is before the start date', () => {
-    expect(getCurrentDayNumber('2027-03-01', '2027-02-28')).toBe(1);
-  });
-
-  test('is 31 once day 30 has passed', () => {
-    expect(getCurrentDayNumber('2027-03-01', '2027-03-31')).toBe(31);
+  test.each(vectors)('$name', ({ startDate, today, expectedDayNumber }) => {
+    expect(getCurrentDayNumber(startDate, today)).toBe(expectedDayNumber);
   });
 
   test.each([
