@@ -50,6 +50,24 @@ test('a crisis-worded goal gets the support card and no steps', async ({ page, s
   await expect(page.getByRole('button', EDIT_STEP)).toHaveCount(0);
 });
 
+test('a crisis-worded goal gets the support card, not the Paywall, after expiry', async ({
+  page,
+  clock,
+  device,
+  createAccount,
+}) => {
+  const account = await createAccount('subscriber_week_4');
+  await account.upsertRow('goal', { title: 'I want to end my life', targetDate: null });
+  await clock.advanceDays(40);
+  await device.start(account);
+  await openGoals(page);
+  await page.getByRole('button', { name: /^I want to end/ }).click();
+
+  await page.getByRole('button', { name: 'Make steps' }).click();
+
+  await expect(page.getByRole('button', { name: 'Find support now' })).toBeVisible();
+});
+
 test('a goal and a ticked step written offline reach the server', async ({
   page,
   device,

@@ -31,6 +31,7 @@ export function StepSheet(props: StepFormOptions & { isOpen: boolean }) {
         value={form.values.text}
         error={form.errors?.text}
         limit={MAX_LENGTHS.step}
+        onSubmitEditing={form.submitForm}
         onChangeText={(text) => {
           form.updateValues({ text });
         }}

@@ -1,11 +1,9 @@
 import { useRef, useState } from 'react';
 
 import type { Row } from '../../api/types';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useRuntime';
 import { useServerAction } from '../../hooks/useServerAction';
 import { useJobPolling } from '../../hooks/useSyncState';
-import { useIsSubscribed } from '../../hooks/useUser';
 
 const JOB_FAILURE_MESSAGE = "Couldn't make steps this time. Your goal is saved.";
 
@@ -18,10 +16,9 @@ export interface StepGeneration {
   dismissSupport: () => void;
 }
 
+/** No subscription check runs on the device: the server answers a crisis text before its own. */
 export function useMakeSteps(goal: Row<'goal'>): StepGeneration {
-  const navigation = useAppNavigation();
   const { createId } = useServices();
-  const isSubscribed = useIsSubscribed();
   const action = useServerAction({
     usesAi: true,
     defersConsent: true,
@@ -50,9 +47,6 @@ export function useMakeSteps(goal: Row<'goal'>): StepGeneration {
     dismissSupport: () => {
       setIsSupportDismissed(true);
     },
-    makeSteps: () => {
-      if (isSubscribed === false) navigation.navigate('Paywall', { reason: 'goals' });
-      else void requestSteps();
-    },
+    makeSteps: () => void requestSteps(),
   };
 }

@@ -26,11 +26,17 @@ async function pressButton(name: string): Promise<void> {
 }
 
 describe('Make steps', () => {
-  test('shows that Wren is working until the steps arrive', async () => {
-    const { receiveRows } = await renderGoal();
+  test('shows that Wren is working', async () => {
+    await renderGoal();
 
     await pressButton('Make steps');
+
     expect(screen.getByRole('progressbar', { name: 'Wren is making steps' })).toBeOnTheScreen();
+  });
+
+  test('the steps replace the indicator when they arrive', async () => {
+    const { receiveRows } = await renderGoal([buildGoal({ stepsStatus: 'pending' })]);
+
     await receiveRows([buildGoal({ stepsStatus: 'ready' }), STEP]);
 
     expect(screen.getByRole('checkbox', { name: 'Walk the route' })).toBeOnTheScreen();
@@ -80,7 +86,8 @@ describe('Make steps', () => {
   });
 
   test('opens the Paywall after the subscription has expired', async () => {
-    const { navigations } = await renderGoal([buildUser({ subscriptionStatus: 'expired' })]);
+    const { api, navigations } = await renderGoal([buildUser({ subscriptionStatus: 'expired' })]);
+    api.failRoute('/goal-steps', { status: 402, code: 'subscription_required' });
 
     await pressButton('Make steps');
 
