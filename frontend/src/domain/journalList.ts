@@ -17,6 +17,11 @@ export interface ListedEntry extends StoredEntry {
   isFirstOfDate: boolean;
 }
 
+/** Returns query without the quotation marks and commas that people put around search words. */
+export function getSearchTerms(query: string): string {
+  return query.replace(/["“”„«»,]/g, ' ').trim();
+}
+
 function matchesQuery(text: string, query: string): boolean {
   const searchText = normalizeForSearch(text);
   return normalizeForSearch(query)

@@ -1,4 +1,4 @@
-import { buildJournalList } from '../journalList';
+import { buildJournalList, getSearchTerms } from '../journalList';
 
 function createEntry(id: string, localDate: string, text = 'Stored text') {
   return { id, localDate, text, conflictSourceId: null, reflectionRoot: null };
@@ -45,4 +45,8 @@ test('keeps only the drafts that contain every word of the query', () => {
   ];
 
   expect(buildJournalList([], drafts, 'BILL gas')).toMatchObject([{ id: 'a' }]);
+});
+
+test.each(['"gas bill"', '“gas bill”', ' gas,bill '])('searches %s as two plain words', (query) => {
+  expect(getSearchTerms(query)).toBe('gas bill');
 });

@@ -9,6 +9,7 @@ import { ScreenTitle } from '../../components/ScreenTitle';
 import { Stack } from '../../components/Stack';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { CONTROL_HEIGHT, SCREEN_GUTTER, SPACING } from '../../design/tokens';
+import { getSearchTerms } from '../../domain/journalList';
 import { EntryListItem } from './EntryListItem';
 import { SearchField } from './SearchField';
 import type { Journal } from './useJournal';
@@ -35,7 +36,7 @@ export function EntryList({ journal, banner }: { journal: Journal; banner: React
     <FlashList
       data={entries}
       keyExtractor={(entry) => entry.id}
-      renderItem={({ item }) => <EntryListItem {...item} query={query} />}
+      renderItem={({ item }) => <EntryListItem {...item} query={getSearchTerms(query)} />}
       ListHeaderComponent={
         <Stack>
           {banner}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { EntryDraft } from '../../domain/journal';
-import { buildJournalList, type ListedEntry } from '../../domain/journalList';
+import { buildJournalList, getSearchTerms, type ListedEntry } from '../../domain/journalList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePagedRows, useRows } from '../../hooks/useRows';
 import { useServices } from '../../hooks/useRuntime';
@@ -24,7 +24,8 @@ export function useJournal(): Journal {
   const navigation = useAppNavigation();
   const { createId } = useServices();
   const [query, updateQuery] = useState('');
-  const { rows, loadMore } = usePagedRows('journalEntry', { search: query.trim() });
+  const searchTerms = getSearchTerms(query);
+  const { rows, loadMore } = usePagedRows('journalEntry', { search: searchTerms });
   const drafts = useDrafts<EntryDraft>(DRAFT_KEY_PREFIX);
   const hasRows = useRows('journalEntry', { limit: 1 }, (firstRows) => firstRows.length > 0);
 
@@ -35,7 +36,7 @@ export function useJournal(): Journal {
 
   return {
     status: getStatus(),
-    entries: buildJournalList(rows ?? [], drafts ?? [], query),
+    entries: buildJournalList(rows ?? [], drafts ?? [], searchTerms),
     query,
     updateQuery,
     loadMore,
