@@ -9,6 +9,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from understory import commands
 from understory.models import db
+from understory.models.connection_pool import FairQueuePool
 from understory.models.encryption import create_cipher
 from understory.routes import BLUEPRINTS
 from understory.routes.error_handlers import register_error_handlers
@@ -48,6 +49,7 @@ def _register_database(app: Flask, settings: Settings) -> None:
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "hide_parameters": True,
         "pool_pre_ping": True,  # Replaces connections that a PostgreSQL restart closed.
+        "poolclass": FairQueuePool,
         "pool_size": settings.database_pool_size,
         "max_overflow": 0,
         "connect_args": {"connect_timeout": 5, "options": DATABASE_SESSION_OPTIONS},
