@@ -70,6 +70,8 @@ def s3_client(endpoint_url):
     )
     with closing(client):
         client.create_bucket(Bucket=BUCKET)
+        # The first write waits for a volume, which can outlast the adapter's timeout.
+        client.put_object(Bucket=BUCKET, Key="first", Body=b"content")
         yield client
 
 
