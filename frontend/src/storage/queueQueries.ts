@@ -46,6 +46,16 @@ export function insertItems(orm: Orm, items: NewQueuedItem[]): Write[] {
   }));
 }
 
+/** Queues items ahead of every item that is already queued. */
+export async function prependItems(orm: Orm, items: NewQueuedItem[]): Promise<Write[]> {
+  const [firstItem] = await selectItems(orm).limit(1);
+  const firstSequence = (firstItem?.sequence ?? 0) - items.length;
+  return insertItems(
+    orm,
+    items.map((item, index) => ({ ...item, sequence: firstSequence + index })),
+  );
+}
+
 export function removeItems(orm: Orm, ids: string[]): Write {
   return { query: orm.delete(syncItems).where(inArray(syncItems.id, ids)), topics };
 }

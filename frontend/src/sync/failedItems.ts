@@ -6,8 +6,10 @@ import {
   selectFailedItems,
   selectQueuedRowKeys,
 } from '../storage/queueQueries';
+import { selectUnconfirmedRows } from '../storage/rowQueries';
 import { drafts } from '../storage/schema';
 import type { SyncContext } from './context';
+import { formatRowKey } from './rowIndex';
 import { planChange } from './saveChange';
 
 const ATTEMPTS_BEFORE_NOTICE = 5;
@@ -17,11 +19,16 @@ export function readFailedItems(orm: Orm): Promise<QueuedItem[]> {
   return selectFailedItems(orm, ATTEMPTS_BEFORE_NOTICE);
 }
 
-/** Counts the rows and drafts whose latest state exists only on this device. */
+/** Counts the rows and drafts whose latest state may exist only on this device. */
 export async function countUnsentChanges(orm: Orm): Promise<number> {
   const queuedRowKeys = await selectQueuedRowKeys(orm);
+  const unconfirmedRows = await selectUnconfirmedRows(orm);
+  const rowKeys = new Set([
+    ...queuedRowKeys.map(({ entity, entityId }) => formatRowKey(entity, entityId)),
+    ...unconfirmedRows.map(({ entity, id }) => formatRowKey(entity, id)),
+  ]);
   const draftKeys = await orm.select({ key: drafts.key }).from(drafts);
-  return queuedRowKeys.length + draftKeys.length;
+  return rowKeys.size + draftKeys.length;
 }
 
 /** Queues a rejected change again with the current time, which the server's checks depend on. */

@@ -11,6 +11,7 @@ import {
 } from '../storage/queueQueries';
 import { removeRow, selectRowsByKey } from '../storage/rowQueries';
 import type { SyncContext } from './context';
+import { needsRecovery } from './recovery';
 import { planServerRows } from './storeServerRows';
 
 const MAX_BATCH_ITEMS = 500;
@@ -46,9 +47,7 @@ async function claimBatch({ database }: SyncContext): Promise<QueuedItem[]> {
 async function planRejectedCreations(orm: Orm, rejectedItems: QueuedItem[]): Promise<Write[]> {
   const keys = rejectedItems.map(({ entity, entityId }) => ({ entity, id: entityId }));
   const storedRows = await selectRowsByKey(orm, keys);
-  return storedRows
-    .filter((row) => row.version === 0 && !row.isUnconfirmed)
-    .map((row) => removeRow(orm, row));
+  return storedRows.filter((row) => row.version === 0).map((row) => removeRow(orm, row));
 }
 
 async function planResults(
@@ -70,27 +69,30 @@ async function planResults(
   ];
 }
 
-async function pushBatch(context: SyncContext, batch: QueuedItem[]): Promise<void> {
+/** Returns false, without sending batch, when a recovery has to run first. */
+async function pushBatch(context: SyncContext, batch: QueuedItem[]): Promise<boolean> {
   const { api, database } = context;
   const ids = batch.map((item) => item.id);
   try {
+    if (await needsRecovery(context)) return false;
     const response = await api.pushItems({ items: batch.map(buildSyncItem) });
     await database.commit(() => planResults(context, batch, response));
+    return true;
   } catch (error) {
     const status = error instanceof ApiError ? error.status : undefined;
     if (status === 413 && ids.length === 1) {
       // An item that no request can carry would otherwise block the items behind it.
       await database.commit(() => ids.map((id) => markItemRejected(database.orm, id, 'too_large')));
-      return;
+      return true;
     }
     if (status !== 401) await database.commit(() => [incrementAttempts(database.orm, ids)]);
     throw error;
   }
 }
 
-/** Sends the queue in order until it holds no unanswered item. */
+/** Sends the queue in order until it holds no unanswered item, or a recovery has to run. */
 export async function pushQueue(context: SyncContext): Promise<void> {
   for (let batch = await claimBatch(context); batch.length > 0; batch = await claimBatch(context)) {
-    await pushBatch(context, batch);
+    if (!(await pushBatch(context, batch))) return;
   }
 }

@@ -1,5 +1,8 @@
+import type { Fields } from '../api/types';
+import { getLocalDate } from '../domain/calendarDate';
+import { countCharacters } from '../domain/text';
 import type { Write } from '../storage/accountDatabase';
-import { insertItems, type NewQueuedItem } from '../storage/queueQueries';
+import { type NewQueuedItem, prependItems } from '../storage/queueQueries';
 import {
   removeRow,
   selectUnconfirmedRows,
@@ -8,9 +11,36 @@ import {
 } from '../storage/rowQueries';
 import { getUpdatedAt } from './applyItem';
 import type { SyncContext } from './context';
+import { planChange } from './saveChange';
+import { readSyncState } from './syncState';
 import { type AnyWriteRules, getWriteRules, WRITABLE_ENTITIES } from './writableEntities';
 
 type FieldValues = Record<string, unknown>;
+
+/**
+ * Asks the server whether it was restored from a backup. Until the recovery ends, a push could be
+ * rejected for a lost parent, and its response could replace the only copy of a lost edit.
+ */
+export async function needsRecovery({ api, database }: SyncContext): Promise<boolean> {
+  const { cursor, epoch, isRecovering } = await readSyncState(database.orm);
+  if (isRecovering) return true;
+  return epoch !== null && epoch !== (await api.pullChanges(cursor)).syncEpoch;
+}
+
+function getText(fields: object | null, { textFieldName }: AnyWriteRules): string {
+  const text = textFieldName && (fields as FieldValues | null)?.[textFieldName];
+  return typeof text === 'string' ? text : '';
+}
+
+/**
+ * The server's text is either an earlier version of the device's or another device's edit, and
+ * nothing tells them apart. Without baseText, the server keeps the losing text as a conflict copy.
+ */
+function selectBaseText(row: StoredRow, rules: AnyWriteRules, serverFields: object): string | null {
+  const serverText = getText(serverFields, rules);
+  const isSuperseded = row.fields === null || getText(row.fields, rules).includes(serverText);
+  return isSuperseded && serverText !== '' ? serverText : null;
+}
 
 function buildItem(
   context: SyncContext,
@@ -31,8 +61,7 @@ function buildItem(
     fields: deviceFields
       ? Object.fromEntries(changedNames.map((name) => [name, deviceFields[name]]))
       : {},
-    // The restored text is an earlier version of the text on this device.
-    baseText: (serverFields[rules.textFieldName ?? ''] as string | undefined) ?? null,
+    baseText: selectBaseText(row, rules, serverFields),
     updatedAt: getUpdatedAt(deviceFields) ?? now,
     queuedAt: now,
     editorId: null,
@@ -40,8 +69,8 @@ function buildItem(
 }
 
 /**
- * After the server was restored from a backup: returns the item that repeats this device's later
- * edit or deletion of storedRow, or null when serverFields is as recent as the device's copy.
+ * After the server was restored from a backup: returns the item that repeats this device's edit
+ * or deletion of storedRow, or null when serverFields is as recent and holds the device's text.
  */
 export function buildRecoveryItem(
   context: SyncContext,
@@ -53,13 +82,23 @@ export function buildRecoveryItem(
 
   const isDeleted = storedRow.fields === null;
   const isNewer = (getUpdatedAt(storedRow.fields) ?? '') > (getUpdatedAt(serverFields) ?? '');
-  if (!isDeleted && !isNewer) return null;
+  const hasLostText = !getText(serverFields, rules).includes(getText(storedRow.fields, rules));
+  if (!isDeleted && !isNewer && !hasLostText) return null;
   return buildItem(context, storedRow, rules, serverFields as FieldValues);
 }
 
+/** Saves a lost task's note as a journal entry. With the task's id, two devices create one entry. */
+async function planNoteEntry(context: SyncContext, taskRow: StoredRow): Promise<Write[]> {
+  const task = taskRow.fields as Fields<'dayTask'> | null;
+  if (!task?.note || countCharacters(task.note) === 0) return [];
+  const localDate = task.completedOn ?? getLocalDate(new Date(task.updatedAt));
+  const fields = { text: task.note, localDate };
+  return planChange(context, { entity: 'journalEntry', id: taskRow.id, fields });
+}
+
 /**
- * Handles the rows that the restored server lacks: queues those that a device can create, and
- * removes the rest.
+ * Handles the rows that the restored server lacks: queues those that a device can create, ahead of
+ * the changes that depend on them, and removes the rest.
  */
 export async function planMissingRows(context: SyncContext): Promise<Write[]> {
   const { orm } = context.database;
@@ -67,7 +106,7 @@ export async function planMissingRows(context: SyncContext): Promise<Write[]> {
     (first, second) =>
       WRITABLE_ENTITIES.indexOf(first.entity) - WRITABLE_ENTITIES.indexOf(second.entity),
   );
-  const removals: Write[] = [];
+  const writes: Write[] = [];
   const keptRows: StoredRow[] = [];
   const items: NewQueuedItem[] = [];
 
@@ -77,8 +116,9 @@ export async function planMissingRows(context: SyncContext): Promise<Write[]> {
       keptRows.push({ ...row, isUnconfirmed: false });
       items.push(buildItem(context, row, rules, {}));
     } else {
-      removals.push(removeRow(orm, row));
+      if (row.entity === 'dayTask') writes.push(...(await planNoteEntry(context, row)));
+      writes.push(removeRow(orm, row));
     }
   }
-  return [...removals, ...upsertRows(orm, keptRows), ...insertItems(orm, items)];
+  return [...(await prependItems(orm, items)), ...upsertRows(orm, keptRows), ...writes];
 }

@@ -4,7 +4,7 @@ import type { AccountDatabase } from '../storage/accountDatabase';
 import { selectValue, writeValue } from '../storage/keyValueQueries';
 import { settings } from '../storage/schema';
 
-export const REPORTED_TIMEZONE_KEY = 'reportedTimezone';
+const REPORTED_TIMEZONE_KEY = 'reportedTimezone';
 
 /**
  * Sends timezone when it differs from the one that this device sent last. Comparing with the

@@ -72,8 +72,9 @@ export async function planChange(context: SyncContext, change: LocalChange): Pro
     editorId: change.editorId ?? null,
   };
   const fields = applyItem(storedRow?.fields ?? null, item);
+  const row = buildStoredRow(change, storedRow?.version ?? 0, fields);
   return [
-    ...upsertRows(orm, [buildStoredRow(change, storedRow?.version ?? 0, fields)]),
+    ...upsertRows(orm, [{ ...row, isUnconfirmed: storedRow?.isUnconfirmed ?? false }]),
     ...(await planQueueWrites(orm, item)),
   ];
 }

@@ -42,9 +42,12 @@ export async function planServerRows(
     const items: NewQueuedItem[] = unansweredItems.filter(
       (item) => item.entityId === serverRow.id && item.entity === serverRow.entity,
     );
-    const recoveryItem = storedRow?.isUnconfirmed
-      ? buildRecoveryItem(context, storedRow, serverRow.fields)
-      : null;
+    // A queued deletion carries the text that the member saw, which a recovery item cannot know.
+    const hasQueuedDeletion = items.some((item) => item.op === 'delete');
+    const recoveryItem =
+      storedRow?.isUnconfirmed && !hasQueuedDeletion
+        ? buildRecoveryItem(context, storedRow, serverRow.fields)
+        : null;
     if (recoveryItem) {
       items.push(recoveryItem);
       recoveryItems.push(recoveryItem);

@@ -16,7 +16,7 @@ export interface SyncState {
 
 export const SYNC_STATE_KEY = 'syncState';
 
-export const INITIAL_SYNC_STATE: SyncState = {
+const INITIAL_SYNC_STATE: SyncState = {
   cursor: 0,
   epoch: null,
   clockOffsetMs: 0,
