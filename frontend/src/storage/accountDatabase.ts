@@ -12,6 +12,8 @@ export type Orm = SqliteRemoteDatabase;
 export interface Write {
   query: { toSQL: () => Query };
   topics: string[];
+  /** Clears the write-ahead log after the commit, because the log still holds the erased text. */
+  erasesText?: boolean;
 }
 
 export interface AccountDatabase {
@@ -38,6 +40,12 @@ export async function openAccountDatabase(database: Database): Promise<AccountDa
   const enqueueCommit = createSerialQueue();
   const listeners = new Set<(topics: Set<string>) => void>();
 
+  async function truncateLog(): Promise<void> {
+    const statement = { sql: 'PRAGMA wal_checkpoint(TRUNCATE)', params: [] };
+    // The transaction is already committed, so a failure here must not report it as failed.
+    await enqueueDriverCall(() => database.query(statement)).catch(() => undefined);
+  }
+
   return {
     orm: drizzle(async (sql, params: SqlValue[]) => ({
       rows: await enqueueDriverCall(() => database.query({ sql, params })),
@@ -49,6 +57,7 @@ export async function openAccountDatabase(database: Database): Promise<AccountDa
         await enqueueDriverCall(() => database.executeAtomically(writes.map(buildStatement)));
         const topics = new Set(writes.flatMap((write) => write.topics));
         for (const listener of listeners) listener(topics);
+        if (writes.some((write) => write.erasesText)) await truncateLog();
       }),
     subscribe: (listener) => {
       listeners.add(listener);

@@ -94,6 +94,7 @@ export function upsertRows(orm: Orm, storedRows: StoredRow[]): Write[] {
         },
       }),
     topics: chunk.map((row) => row.entity),
+    erasesText: chunk.some((row) => row.fields === null),
   }));
 }
 
