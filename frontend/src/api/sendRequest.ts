@@ -1,6 +1,6 @@
 import { ApiError, NO_RESPONSE_STATUS } from './apiError';
 
-export const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 export type RequestStarter<Body> = (
   signal: AbortSignal,

@@ -30,8 +30,9 @@ function subscribeToTriggers(
   deviceStore: DeviceStore,
 ): (() => void)[] {
   async function handleLiveUpdate(version: number | null): Promise<void> {
-    const { cursor } = await readSyncState(context.database.orm);
-    if (version !== cursor) await loop.syncNow();
+    // After a failed read the pass runs, and reports the error if it persists.
+    const state = await readSyncState(context.database.orm).catch(() => undefined);
+    if (version !== state?.cursor) await loop.syncNow();
   }
 
   return [

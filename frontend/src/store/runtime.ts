@@ -22,10 +22,14 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     throw error;
   });
 
+  const overlayStore = createOverlayStore();
+  // The next account must not be asked the previous account's question.
+  session.store.subscribe(() => overlayStore.getState().resolveConsent?.(false));
+
   return {
     services,
     deviceStore,
-    overlayStore: createOverlayStore(),
+    overlayStore,
     session,
     stop: () => {
       stopMonitoring();

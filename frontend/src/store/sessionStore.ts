@@ -43,7 +43,7 @@ export function createSession(services: Services, deviceStore: DeviceStore): Ses
       deviceStore,
       services,
       onSessionEnd: (reason) => {
-        endSession(account, reason, reason === 'deleted').catch((error: unknown) => {
+        endSession(account, reason).catch((error: unknown) => {
           crashReporter.reportError(error, { operation: 'storage' });
         });
       },
@@ -51,17 +51,13 @@ export function createSession(services: Services, deviceStore: DeviceStore): Ses
     store.setState({ account, endReason: null });
   }
 
-  async function endSession(
-    account: Account,
-    endReason: SessionEndReason | null,
-    deletesFile: boolean,
-  ): Promise<void> {
+  async function endSession(account: Account, endReason: SessionEndReason | null): Promise<void> {
     // A late response for an earlier session must not end the current one.
     if (store.getState().account !== account) return;
     account.stop();
     store.setState({ account: null, endReason });
-    // The token goes last: if the app stops in between, the server's next answer repeats the wipe.
-    if (deletesFile) await files.delete(account.userId);
+    // While the token remains, the server's next 410 repeats a wipe that failed or was interrupted.
+    if (endReason === 'deleted') await files.delete(account.userId);
     await secureStorage.deleteItem(CREDENTIALS_KEY);
   }
 
@@ -87,13 +83,17 @@ export function createSession(services: Services, deviceStore: DeviceStore): Ses
     },
     signOut: async (account) => {
       const unsentCount = await countUnsentChanges(account.database.orm);
-      await endSession(account, null, unsentCount === 0);
-      // Offline, the server keeps a session whose token no longer exists anywhere.
-      await account.api.signOut().catch(() => undefined);
+      try {
+        await endSession(account, null);
+        if (unsentCount === 0) await files.delete(account.userId);
+      } finally {
+        // Offline, the server keeps a session whose token no longer exists anywhere.
+        await account.api.signOut().catch(() => undefined);
+      }
     },
     deleteAccount: async (account) => {
       await account.api.deleteAccount({ confirmation: 'DELETE' });
-      await endSession(account, 'deleted', true);
+      await endSession(account, 'deleted');
     },
   };
 }

@@ -90,6 +90,27 @@ test('deletes the file when the server says that the account was deleted', async
   expect(services.databases.listNames()).toEqual([]);
 });
 
+test('declines an open consent prompt when the session ends', async () => {
+  const { api, getAccount, runtime } = await startFakeRuntime();
+  const resolveConsent = jest.fn();
+  runtime.overlayStore.setState({ resolveConsent });
+  api.failRoute('/changes', UNAUTHORIZED);
+
+  await getAccount().sync.syncNow();
+
+  expect(resolveConsent).toHaveBeenCalledWith(false);
+});
+
+test('reports a failed read after a live update as a failed pass', async () => {
+  const { getAccount, services } = await startFakeRuntime();
+  await getAccount().database.close();
+
+  services.liveUpdates.emitChange(1);
+  await settlePromises();
+
+  expect(getAccount().sync.statusStore.getState().hasLastPassFailed).toBe(true);
+});
+
 describe('sign-out', () => {
   test('deletes the file when nothing is unsent', async () => {
     const { getAccount, runtime, services } = await startFakeRuntime({ rows: [buildEntry()] });
@@ -105,6 +126,24 @@ describe('sign-out', () => {
     await runtime.session.signOut(getAccount());
 
     expect(await services.secureStorage.getItem(CREDENTIALS_KEY)).toBeNull();
+  });
+
+  test('deletes the token when the file cannot be deleted', async () => {
+    const { getAccount, runtime, services } = await startFakeRuntime();
+    jest.spyOn(services.databases, 'delete').mockRejectedValue(new Error('disk I/O error'));
+
+    await runtime.session.signOut(getAccount()).catch(() => undefined);
+
+    expect(await services.secureStorage.getItem(CREDENTIALS_KEY)).toBeNull();
+  });
+
+  test("ends the server's session when the token cannot be deleted", async () => {
+    const { api, getAccount, runtime, services } = await startFakeRuntime();
+    jest.spyOn(services.secureStorage, 'deleteItem').mockRejectedValue(new Error('keychain error'));
+
+    await runtime.session.signOut(getAccount()).catch(() => undefined);
+
+    expect(api.listRequestBodies('/auth/signout')).toHaveLength(1);
   });
 
   test('closes the live connection', async () => {
