@@ -1,7 +1,8 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useAppNavigation } from './useAppNavigation';
+import type { Autosave } from './useAutosave';
 
 export interface LeaveGuard {
   /** True while the member is being asked whether to leave. */
@@ -10,14 +11,29 @@ export interface LeaveGuard {
   onCancel: () => void;
 }
 
-/** While hasUnsavedText, holds Back and the back swipe until the member confirms in a dialog. */
-export function useLeaveGuard(hasUnsavedText: boolean): LeaveGuard {
+/**
+ * While hasUnsavedText, holds Back and the back swipe until saveText, if given, resolves to true or
+ * the member confirms in a dialog.
+ */
+export function useLeaveGuard(
+  hasUnsavedText: boolean,
+  saveText?: () => Promise<boolean>,
+): LeaveGuard {
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  // A second Back during the save must not also close the screen below.
+  const isSaving = useRef(false);
 
-  usePreventRemove(hasUnsavedText, ({ data }) => {
-    setBlockedAction(data.action);
-  });
+  async function saveAndLeave(action: NavigationAction): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    const isSaved = saveText !== undefined && (await saveText());
+    isSaving.current = false;
+    if (isSaved) navigation.dispatch(action);
+    else setBlockedAction(action);
+  }
+
+  usePreventRemove(hasUnsavedText, ({ data }) => void saveAndLeave(data.action));
 
   return {
     isOpen: blockedAction !== null,
@@ -29,4 +45,12 @@ export function useLeaveGuard(hasUnsavedText: boolean): LeaveGuard {
       setBlockedAction(null);
     },
   };
+}
+
+/** Holds Back until the pending text is saved, and asks only when that save fails. */
+export function useAutosaveLeaveGuard({
+  status,
+  flush,
+}: Pick<Autosave, 'status' | 'flush'>): LeaveGuard {
+  return useLeaveGuard(status === 'saving' || status === 'failed', flush);
 }

@@ -54,8 +54,8 @@ export function useSyncedText(target: TextTarget, storedText: string | null): Sy
     deleteRow: async () => {
       // A save that ran after the deletion would bring the text back as a conflict copy.
       await autosave.flush();
-      autosave.cancel();
       await getEditor().deleteRow();
+      autosave.cancel();
       void account.sync.syncNow();
     },
   };
