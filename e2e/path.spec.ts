@@ -1,3 +1,4 @@
+import type { Row } from '../frontend/src/api/types';
 import { expect, test } from './support/fixtures';
 import {
   completeDayFromHome,
@@ -133,28 +134,35 @@ test('a new path keeps its cue, and its reminder is silent once the task is done
   await expect.poll(listReminderDates).toEqual(['2027-03-02', '2027-03-03']);
 });
 
-test('the review after day 30 turns a task into a habit, then offers an assessment', async ({
-  page,
-  device,
-  clock,
-  createAccount,
-}) => {
-  const account = await createAccount('subscriber_week_4');
-  const { title, note } = await fetchTask(account, 1);
-  await clock.advanceDays(7);
-  await device.start(account);
+test.describe('the review after day 30', () => {
+  let firstTask: Row<'dayTask'>;
 
-  await getButton(page, 'Look back on my path').click();
-  await expect(getVisibleText(page, 'Before day 1, you wrote')).toBeVisible();
-  await expect(getVisibleText(page, note ?? '')).toBeVisible();
-  await getButton(page, 'Keep one as a habit').click();
-  await page.getByRole('button', { name: title ?? '', exact: true }).click();
-  await page.getByRole('textbox', { name: 'Habit name' }).fill('One look a day');
-  await getButton(page, 'Save habit').click();
+  test.beforeEach(async ({ page, device, clock, createAccount }) => {
+    const account = await createAccount('subscriber_week_4');
+    firstTask = await fetchTask(account, 1);
+    await clock.advanceDays(7);
+    await device.start(account);
+    await getButton(page, 'Look back on my path').click();
+  });
 
-  await expect
-    .poll(() => account.fetchRows('habit'))
-    .toContainEqual(expect.objectContaining({ name: 'One look a day' }));
-  await getButton(page, 'Start a new assessment').click();
-  await expect(getButton(page, /^Start$/)).toBeVisible();
+  test("shows the starting quote and the member's notes", async ({ page }) => {
+    await expect(getVisibleText(page, 'Before day 1, you wrote')).toBeVisible();
+    await expect(getVisibleText(page, firstTask.note ?? '')).toBeVisible();
+  });
+
+  test('turns a task into a habit', async ({ page }) => {
+    await getButton(page, 'Keep one as a habit').click();
+    await page.getByRole('button', { name: firstTask.title ?? '', exact: true }).click();
+    await page.getByRole('textbox', { name: 'Habit name' }).fill('One look a day');
+    await getButton(page, 'Save habit').click();
+    await getButton(page, /^Back$/).click();
+
+    await expect(page.getByRole('checkbox', { name: 'One look a day' })).toBeVisible();
+  });
+
+  test('leads to a new assessment', async ({ page }) => {
+    await getButton(page, 'Start a new assessment').click();
+
+    await expect(getButton(page, /^Start$/)).toBeVisible();
+  });
 });

@@ -49,3 +49,12 @@ export function isDayLocked(state: DayState): boolean {
 export function countDays(days: { state: DayState }[], state: DayState): number {
   return days.filter((day) => day.state === state).length;
 }
+
+/** Returns the first day in state that follows the last done day. days must be in day order. */
+export function findNextDay<Day extends { state: DayState }>(
+  days: Day[],
+  state: DayState,
+): Day | undefined {
+  const lastDoneIndex = days.findLastIndex((day) => day.state === 'done');
+  return days.slice(lastDoneIndex + 1).find((day) => day.state === state);
+}

@@ -1,6 +1,7 @@
 import { type CalendarDate, countDaysBetween } from './calendarDate';
 import { formatDate, formatDayAndMonth } from './dateFormat';
 import { PATH_DAY_COUNT } from './pathDays';
+import { type Root, ROOT_NAMES } from './roots';
 
 const DAYS_PER_WEEK = 7;
 
@@ -19,8 +20,20 @@ export function formatTaskCount(taskCount: number): string {
   return taskCount === 1 ? '1 task' : `${taskCount} tasks`;
 }
 
+/** The description of a path that has not started. */
+export function describeNewPath(focusRoot: Root, isSubscribed: boolean): string {
+  const description = `One small task a day, chosen for ${ROOT_NAMES[focusRoot]}.`;
+  return isSubscribed ? description : `${description} Days 1–3 are free.`;
+}
+
+/** Capitalizes cue for the start of a line. */
+export function formatCue(cue: string): string {
+  return cue.replace(/^./u, (character) => character.toUpperCase());
+}
+
 /** "10 minutes · after dinner", without the parts that are null. */
 export function formatTaskTiming(minutes: number | null, cue: string | null): string {
-  const duration = minutes === null ? null : `${minutes} ${minutes === 1 ? 'minute' : 'minutes'}`;
-  return [duration, cue].filter(Boolean).join(' · ');
+  if (minutes === null) return formatCue(cue ?? '');
+  const duration = `${minutes} ${minutes === 1 ? 'minute' : 'minutes'}`;
+  return cue ? `${duration} · ${cue}` : duration;
 }

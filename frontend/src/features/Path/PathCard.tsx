@@ -9,8 +9,8 @@ import { OpenTaskCard } from './cards/OpenTaskCard';
 import { ResumptionCard } from './cards/ResumptionCard';
 import { SkippedCard } from './cards/SkippedCard';
 import { StartCard } from './cards/StartCard';
-import { useResumption } from './cards/useResumption';
 import { type PathProgress, usePathProgress } from './usePathProgress';
+import { useResumption } from './useResumption';
 
 const SKELETON = <Skeleton heights={[300]} />;
 
@@ -21,7 +21,9 @@ function CurrentDayCard({ progress }: { progress: PathProgress }) {
 
   if (!day) return <CompletedCard progress={progress} />;
   if (resumption === undefined) return SKELETON;
-  if (resumption) return <ResumptionCard progress={progress} resumption={resumption} />;
+  if (resumption && !resumption.isDeclined) {
+    return <ResumptionCard progress={progress} resumption={resumption} />;
+  }
   if (day.state === 'done') return <DoneCard progress={progress} day={day} />;
   if (day.state === 'lockedBySubscription') return <LockedCard progress={progress} day={day} />;
   // skippedOn can be after today following westward travel, and before it following a resumption.

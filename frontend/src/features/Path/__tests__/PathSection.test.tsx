@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderWithFakes } from '../../../testing/renderWithFakes';
 import { buildPathWithTasks } from '../../../testing/rowBuilders';
+import { PathCard } from '../PathCard';
 import { PathSection } from '../PathSection';
 import { buildPathOnDay, DONE_YESTERDAY, pressButton, SUBSCRIBER } from './pathFixtures';
 
@@ -66,4 +67,27 @@ test('the cue can be changed', async () => {
   await pressButton(user, 'Save');
 
   expect(api.listRows('path')).toMatchObject([{ cue: 'before bed' }]);
+});
+
+test('a resumption declined on Home can still be accepted', async () => {
+  const rows = [SUBSCRIBER, ...buildPathOnDay(9)];
+  const { user } = await renderWithFakes(
+    <>
+      <PathCard />
+      <PathSection />
+    </>,
+    { rows },
+  );
+  await pressButton(user, 'Stay on day 9');
+
+  await pressButton(user, 'Pick up where I stopped');
+
+  expect(screen.getByRole('button', { name: 'Day 1, open' })).toBeOnTheScreen();
+});
+
+test('the earliest missed days are listed after day 30', async () => {
+  await renderWithFakes(<PathSection />, { rows: [SUBSCRIBER, ...buildPathOnDay(31)] });
+
+  expect(screen.getByText('Missed · Day 1')).toBeOnTheScreen();
+  expect(screen.queryByText('Missed · Day 30')).not.toBeOnTheScreen();
 });

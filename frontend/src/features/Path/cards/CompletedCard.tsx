@@ -1,12 +1,17 @@
 import { Button } from '../../../components/Button';
-import { countDays } from '../../../domain/pathDays';
+import { Stack } from '../../../components/Stack';
+import { countDays, findNextDay } from '../../../domain/pathDays';
 import { formatTaskCount } from '../../../domain/pathLabels';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useOpenDay } from '../useOpenDay';
 import type { PathProgress } from '../usePathProgress';
 import { HeroCard, HeroMessage } from './HeroCard';
 
-export function CompletedCard({ progress: { path, days } }: { progress: PathProgress }) {
+export function CompletedCard({ progress }: { progress: PathProgress }) {
+  const { path, days } = progress;
   const navigation = useAppNavigation();
+  const openDay = useOpenDay(progress);
+  const nextMissedDay = findNextDay(days, 'missed');
   const doneCount = countDays(days, 'done');
   const summary = doneCount > 0 ? `You did ${formatTaskCount(doneCount)}. ` : '';
 
@@ -22,14 +27,26 @@ export function CompletedCard({ progress: { path, days } }: { progress: PathProg
           navigation.navigate('PathReview', { pathId: path.id });
         }}
       />
-      <Button
-        label="Start a new assessment"
-        variant="quiet"
-        isCompact
-        onPress={() => {
-          navigation.navigate('AssessmentIntro');
-        }}
-      />
+      <Stack gap="none">
+        {nextMissedDay && (
+          <Button
+            label={`Carry on with day ${nextMissedDay.dayNumber}`}
+            variant="quiet"
+            isCompact
+            onPress={() => {
+              openDay(nextMissedDay);
+            }}
+          />
+        )}
+        <Button
+          label="Start a new assessment"
+          variant="quiet"
+          isCompact
+          onPress={() => {
+            navigation.navigate('AssessmentIntro');
+          }}
+        />
+      </Stack>
     </HeroCard>
   );
 }

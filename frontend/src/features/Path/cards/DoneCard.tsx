@@ -10,6 +10,7 @@ import { SPACING } from '../../../design/tokens';
 import { countDays, PATH_DAY_COUNT } from '../../../domain/pathDays';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { CompletionSummary } from '../task/CompletionSummary';
+import { VARIANT_LABELS } from '../task/taskLabels';
 import { useOpenDay } from '../useOpenDay';
 import type { PathDay } from '../usePathProgress';
 import { type DayCardProps, HeroCard } from './HeroCard';
@@ -29,7 +30,7 @@ export function DoneCard({ progress, day }: DayCardProps) {
       root={day.root}
       label={`${countDays(progress.days, 'done')} of ${PATH_DAY_COUNT} done`}
     >
-      <CompletionSummary day={day} detail={day.title} />
+      <CompletionSummary day={day} detail={VARIANT_LABELS[day.variant] ?? day.title} />
       <Row style={styles.noteRow}>
         <TextLink
           label={day.note?.trim() ? 'Read my note' : 'Add a note'}

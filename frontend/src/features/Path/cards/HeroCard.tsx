@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { CornerRoots } from '../../../components/CornerRoots';
@@ -6,6 +7,7 @@ import { Entrance } from '../../../components/Entrance';
 import { RootChip } from '../../../components/RootChip';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { SPACING } from '../../../design/tokens';
 import type { Root } from '../../../domain/roots';
 import type { PathDay, PathProgress } from '../usePathProgress';
 
@@ -30,7 +32,7 @@ export function HeroCard({ root, label, children }: HeroCardProps) {
 
 export function HeroMessage({ title, message }: { title: string; message: string }) {
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={styles.message}>
       <Text variant="title" role="heading">
         {title}
       </Text>
@@ -38,3 +40,5 @@ export function HeroMessage({ title, message }: { title: string; message: string
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ message: { marginBottom: SPACING.xs } });

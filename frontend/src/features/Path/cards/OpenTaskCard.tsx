@@ -17,12 +17,12 @@ import { useOpenDay } from '../useOpenDay';
 import { type DayCardProps, HeroCard, HeroMessage } from './HeroCard';
 
 // On a compact window, whole instructions would push the buttons out of view.
-const COMPACT_LINE_COUNT = 3;
+const COMPACT_LINE_COUNT = 4;
 
 export function OpenTaskCard({ progress, day }: DayCardProps) {
   const task = useTask(progress, day);
   const openDay = useOpenDay(progress);
-  const isCompact = useIsCompactWindow();
+  const lineLimit = useIsCompactWindow() ? COMPACT_LINE_COUNT : undefined;
   const variantLabel = VARIANT_LABELS[task.variant];
   const label = formatDayLabel(day.dayNumber);
 
@@ -42,15 +42,24 @@ export function OpenTaskCard({ progress, day }: DayCardProps) {
           openDay(day);
         }}
       >
-        {variantLabel !== null && (
-          <Text variant="overline" color="accent">
-            {variantLabel}
-          </Text>
+        {variantLabel === null ? (
+          <>
+            <Text variant="title">{day.title}</Text>
+            <Text color="textSecondary" numberOfLines={lineLimit}>
+              {task.body}
+            </Text>
+          </>
+        ) : (
+          // The day's title describes only the full task.
+          <>
+            <Text variant="overline" color="accent">
+              {variantLabel}
+            </Text>
+            <Text variant="heading" numberOfLines={lineLimit}>
+              {task.body}
+            </Text>
+          </>
         )}
-        <Text variant="title">{day.title}</Text>
-        <Text color="textSecondary" numberOfLines={isCompact ? COMPACT_LINE_COUNT : undefined}>
-          {task.body}
-        </Text>
         <Row gap="xs">
           <TaskTiming timing={task.timing} />
           <Text variant="captionStrong" color="accent">

@@ -1,7 +1,7 @@
 import { Button } from '../../../components/Button';
 import type { PathProgress } from '../usePathProgress';
+import type { Resumption } from '../useResumption';
 import { HeroCard, HeroMessage } from './HeroCard';
-import type { Resumption } from './useResumption';
 
 interface ResumptionCardProps {
   progress: PathProgress;
@@ -13,7 +13,7 @@ export function ResumptionCard({ progress, resumption }: ResumptionCardProps) {
     <HeroCard root={progress.path.focusRoot} label="Your path">
       <HeroMessage
         title="Your place is still here"
-        message={`Make today day ${resumption.dayNumber}, and the rest of the path moves with you. There is nothing to catch up on.`}
+        message={`Today becomes day ${resumption.dayNumber}, and the rest of the path moves with you. There is nothing to catch up on.`}
       />
       <Button label="Pick up where I stopped" onPress={resumption.acceptOffer} />
       <Button

@@ -9,6 +9,7 @@ import { type PathProgress, usePathProgress } from '../usePathProgress';
 import { DayGrid } from './DayGrid';
 import { DayRows } from './DayRows';
 import { PathOptions } from './PathOptions';
+import { ResumptionOffer } from './ResumptionOffer';
 
 function formatSummary({ days, currentDay }: PathProgress): string {
   const doneCount = countDays(days, 'done');
@@ -30,6 +31,7 @@ export function ActivePath({ path }: { path: SyncedRow<'path'> }) {
         </Text>
       </Row>
       <DayGrid progress={progress} />
+      <ResumptionOffer progress={progress} />
       <DayRows progress={progress} />
       <PathOptions progress={progress} />
     </>

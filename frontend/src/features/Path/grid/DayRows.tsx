@@ -18,13 +18,18 @@ function getTitle({ dayNumber, state, title }: PathDay): string {
   return title ?? `Your task for day ${dayNumber}`;
 }
 
-/** Today's task and the most recent missed ones. */
-export function DayRows({ progress }: { progress: PathProgress }) {
-  const { days, currentDay } = progress;
-  const openDay = useOpenDay(progress);
-  const missedDays = days.filter(({ state }) => state === 'missed').slice(-MAX_MISSED_ROW_COUNT);
+/** Today's task and the latest missed ones; after day 30, the earliest missed ones. */
+function listFeaturedDays({ days, currentDay }: PathProgress): PathDay[] {
+  const missedDays = days.filter(({ state }) => state === 'missed');
+  if (!currentDay) return missedDays.slice(0, MAX_MISSED_ROW_COUNT);
+  return [currentDay, ...missedDays.slice(-MAX_MISSED_ROW_COUNT).reverse()];
+}
 
-  return [...(currentDay ? [currentDay] : []), ...missedDays.reverse()].map((day) => (
+export function DayRows({ progress }: { progress: PathProgress }) {
+  const { currentDay } = progress;
+  const openDay = useOpenDay(progress);
+
+  return listFeaturedDays(progress).map((day) => (
     <Card
       key={day.id}
       gap="xs"

@@ -1,17 +1,19 @@
 import { EmptyState } from '../../../components/EmptyState';
-import { ROOT_NAMES } from '../../../domain/roots';
+import { describeNewPath } from '../../../domain/pathLabels';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLatestRow } from '../../../hooks/useRows';
+import { useIsSubscribed } from '../../../hooks/useUser';
 
 export function NoPath() {
   const navigation = useAppNavigation();
   const report = useLatestRow('report');
+  const isSubscribed = useIsSubscribed() ?? false;
   if (report === undefined) return null;
 
   if (report === null) {
     return (
       <EmptyState
-        title="Your path starts with you"
+        title="Your path starts here"
         message="Fifteen minutes in your own words, then one small task a day."
         action={{
           label: 'Take the assessment',
@@ -25,7 +27,7 @@ export function NoPath() {
   return (
     <EmptyState
       title="Your path is ready"
-      message={`One small task a day for ${ROOT_NAMES[report.focusRoot]}. Days 1–3 are free.`}
+      message={describeNewPath(report.focusRoot, isSubscribed)}
       action={{
         label: 'Start my 30-day path',
         onPress: () => {

@@ -4,6 +4,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { formatClockTime } from '../../../domain/dateFormat';
+import { formatCue } from '../../../domain/pathLabels';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useServices } from '../../../hooks/useRuntime';
 import { useSheetState } from '../../../hooks/useSheetState';
@@ -25,7 +26,7 @@ export function PathOptions({ progress: { path, currentDay } }: { progress: Path
           <ListRow
             icon={Bell}
             title="When you do it"
-            subtitle={`${path.cue ?? 'No set time'} · ${reminderLabel}`}
+            subtitle={`${path.cue ? formatCue(path.cue) : 'No set time'} · ${reminderLabel}`}
             onPress={() => {
               cueSheet.openSheet();
             }}

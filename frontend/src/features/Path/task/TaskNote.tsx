@@ -4,7 +4,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { TextField } from '../../../components/TextField';
 import { UnsavedTextDialog } from '../../../components/UnsavedTextDialog';
 import { countCharacters, MAX_LENGTHS } from '../../../domain/text';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useAutosaveLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useSyncedText } from '../../../hooks/useSyncedText';
 import type { PathDay } from '../usePathProgress';
 
@@ -13,7 +13,7 @@ const OVER_LIMIT_MESSAGE = 'This note is too long. It stays on this phone until 
 export function TaskNote({ day }: { day: PathDay }) {
   const target = { entity: 'dayTask', id: day.id } as const;
   const { text, status, updateText, flush } = useSyncedText(target, day.note);
-  const leaveGuard = useLeaveGuard(status === 'failed');
+  const leaveGuard = useAutosaveLeaveGuard({ status, flush });
   if (text === undefined) return <Skeleton heights={[150]} />;
 
   return (

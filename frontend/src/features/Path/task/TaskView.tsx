@@ -9,6 +9,7 @@ import { Notice } from '../../../components/Notice';
 import { RootChip } from '../../../components/RootChip';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
+import { useIsCompactWindow } from '../../../design/useIsCompactWindow';
 import { formatRelativeDate } from '../../../domain/dateFormat';
 import { isDayLocked } from '../../../domain/pathDays';
 import { formatDayLabel } from '../../../domain/pathLabels';
@@ -18,7 +19,7 @@ import type { PathDay, PathProgress } from '../usePathProgress';
 import { CompletionSummary } from './CompletionSummary';
 import { LockedTaskNotice } from './LockedTaskNotice';
 import { TaskInstructions } from './TaskInstructions';
-import { PENDING_TASK_MESSAGE } from './taskLabels';
+import { PENDING_TASK_MESSAGE, VARIANT_LABELS } from './taskLabels';
 import { TaskNote } from './TaskNote';
 import { TaskTiming } from './TaskTiming';
 import { useTask } from './useTask';
@@ -27,11 +28,13 @@ import { VariantOptions } from './VariantOptions';
 export function TaskView({ progress, day }: { progress: PathProgress; day: PathDay }) {
   const navigation = useAppNavigation();
   const today = useToday();
+  const isCompact = useIsCompactWindow();
   const task = useTask(progress, day);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isLocked = isDayLocked(day.state);
   const isReadable = !isLocked && task.body !== null;
   const isDoable = isReadable && day.state !== 'done';
+  const taskTitle = isReadable ? (VARIANT_LABELS[task.variant] ?? day.title) : null;
 
   function markDoneAndShowResult(): void {
     Keyboard.dismiss();
@@ -44,7 +47,8 @@ export function TaskView({ progress, day }: { progress: PathProgress; day: PathD
       onBack={navigation.goBack}
       headerTrailing={<RootChip root={day.root} label={formatDayLabel(day.dayNumber)} />}
       overline={day.state === 'missed' ? 'Still yours to do' : undefined}
-      title={(isReadable ? day.title : null) ?? `Day ${day.dayNumber}`}
+      title={taskTitle ?? `Day ${day.dayNumber}`}
+      titleVariant={isCompact ? 'title' : 'display'}
       scrollRef={scrollRef}
       footer={isDoable && <Button label="Mark done" icon={Check} onPress={markDoneAndShowResult} />}
     >
@@ -60,7 +64,7 @@ export function TaskView({ progress, day }: { progress: PathProgress; day: PathD
           <TaskTiming timing={task.timing} />
         </Row>
       )}
-      {isReadable && <TaskInstructions task={task} root={day.root} />}
+      {isReadable && <TaskInstructions task={task} day={day} />}
       {isDoable && <VariantOptions task={task} />}
       <TaskNote day={day} />
     </Screen>
