@@ -109,6 +109,17 @@ test('Retry after a model slower than the job deadline yields exactly one report
   expect(await account.fetchRows('report')).toHaveLength(1);
 });
 
+test('a refused first Submit names its cause', async ({ page, startSignedIn }) => {
+  await startSignedIn('new');
+  await page.route('**/reports', (route) => route.abort());
+  await answerQuestions(page);
+
+  await submitAssessment(page);
+
+  await expect(page.getByRole('heading', FAILURE_HEADING)).toBeVisible();
+  await expect(page.getByText("Couldn't reach Understory.")).toBeVisible();
+});
+
 test('a restart while the report is being written ends on exactly one report', async ({
   page,
   device,

@@ -1,7 +1,6 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Entrance } from '../../components/Entrance';
 import { RootScene } from '../../components/RootScene';
@@ -10,32 +9,37 @@ import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../design/tokens';
+import { useIsCompactWindow } from '../../design/useIsCompactWindow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { DraftProgress } from './DraftProgress';
 import { useAssessmentSummary } from './useAssessmentSummary';
 
 // The share of the window height that leaves the button in view on a small phone.
-const SCENE_HEIGHT_RATIO = { compact: 0.2, regular: 0.3 };
-const COMPACT_WINDOW_HEIGHT = 700;
+const SCENE_HEIGHT_RATIO = { compact: 0.25, regular: 0.35 };
 
 /** Home's only content until the first report. */
 export function AssessmentCard() {
   const navigation = useAppNavigation();
   const summary = useAssessmentSummary();
   const { height } = useWindowDimensions();
+  const isCompact = useIsCompactWindow();
   if (!summary) return <Skeleton heights={[420]} />;
 
   const { stage, draft, content, openAssessment } = summary;
   const { title, message, actionLabel } = content.card;
-  const heightRatio = SCENE_HEIGHT_RATIO[height < COMPACT_WINDOW_HEIGHT ? 'compact' : 'regular'];
+  const heightRatio = SCENE_HEIGHT_RATIO[isCompact ? 'compact' : 'regular'];
 
   return (
     <Entrance>
-      <Card variant="hero" gap="none" style={styles.card}>
-        <RootScene height={height * heightRatio} isGrowing={stage === 'writing'} />
-        <Stack style={styles.content}>
+      <RootScene
+        hasSun
+        hasRoundedBottom
+        height={height * heightRatio}
+        isGrowing={stage === 'writing'}
+      >
+        <Stack>
           <Chip icon={content.icon} label="Your assessment" />
-          <Stack gap="sm">
+          <Stack gap="sm" style={styles.message}>
             <Text variant="title" role="heading">
               {title}
             </Text>
@@ -59,12 +63,9 @@ export function AssessmentCard() {
             <Button label={actionLabel} onPress={openAssessment} />
           )}
         </Stack>
-      </Card>
+      </RootScene>
     </Entrance>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { padding: 0 },
-  content: { padding: SPACING.xl, paddingTop: SPACING.sm },
-});
+const styles = StyleSheet.create({ message: { marginBottom: SPACING.xs } });

@@ -4,6 +4,7 @@ import { RootScene } from '../../components/RootScene';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useIsCompactWindow } from '../../design/useIsCompactWindow';
 import type { AssessmentStage } from '../../domain/assessmentStage';
 import { QUESTIONS } from '../../domain/questions';
 import { NOT_THERAPY_NOTICE } from '../../domain/support';
@@ -24,15 +25,17 @@ const STAGE_ACTIONS = {
 
 export function AssessmentIntroScreen() {
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactWindow();
   const state = useAssessmentState();
   const replacementMessage = usePathReplacementMessage();
 
   return (
     <Screen
       onClose={navigation.goBack}
-      hero={<RootScene height={160} />}
+      hero={<RootScene height={isCompact ? 104 : 160} />}
       overline="About 15 minutes"
       title="Start with your roots"
+      titleVariant={isCompact ? 'title' : 'display'}
       footer={state && <IntroFooter stage={state.stage} />}
     >
       {replacementMessage && <Notice message={replacementMessage} />}
@@ -42,6 +45,9 @@ export function AssessmentIntroScreen() {
         report, with no score and no type.
       </Text>
       <RootList />
+      <Text variant="caption" color="textMuted">
+        {NOT_THERAPY_NOTICE}
+      </Text>
     </Screen>
   );
 }
@@ -52,20 +58,15 @@ function IntroFooter({ stage }: { stage: AssessmentStage }) {
   const canStartOver = stage !== 'idle' && stage !== 'writing';
 
   return (
-    <>
-      <Row isWrapping>
-        {canStartOver && <StartOverButton variant="secondary" />}
-        <Button
-          label={label}
-          isFlexible
-          onPress={() => {
-            navigation.replace(route);
-          }}
-        />
-      </Row>
-      <Text variant="caption" color="textMuted" align="center">
-        {NOT_THERAPY_NOTICE}
-      </Text>
-    </>
+    <Row isWrapping>
+      {canStartOver && <StartOverButton variant="secondary" />}
+      <Button
+        label={label}
+        isFlexible
+        onPress={() => {
+          navigation.replace(route);
+        }}
+      />
+    </Row>
   );
 }

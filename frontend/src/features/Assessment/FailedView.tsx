@@ -11,18 +11,14 @@ import { useIsOnline } from '../../hooks/useDeviceState';
 import { ConnectionHint } from './FooterHint';
 import { FAILURE_MESSAGE } from './stageContent';
 import { useReopenAnswer } from './useReopenAnswer';
+import { useReportRequest, useReportRequestError } from './useReportRequest';
 
-interface FailedViewProps {
-  draft: AssessmentDraft;
-  /** Why the last retry was not accepted, when the request itself failed. */
-  causeMessage: string | null;
-  onRetry: () => void;
-}
-
-export function FailedView({ draft, causeMessage, onRetry }: FailedViewProps) {
+export function FailedView({ draft }: { draft: AssessmentDraft }) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const reopenAnswer = useReopenAnswer(draft);
+  const { requestReport, consentMessage } = useReportRequest();
+  const requestError = useReportRequestError();
   useAnnouncement(FAILURE_MESSAGE);
 
   return (
@@ -31,7 +27,12 @@ export function FailedView({ draft, causeMessage, onRetry }: FailedViewProps) {
       footer={
         <>
           {!isOnline && <ConnectionHint />}
-          <Button label="Retry" icon={RotateCw} isDisabled={!isOnline} onPress={onRetry} />
+          <Button
+            label="Retry"
+            icon={RotateCw}
+            isDisabled={!isOnline}
+            onPress={() => void requestReport(draft)}
+          />
           <Button
             label="Back to my answers"
             variant="secondary"
@@ -42,7 +43,9 @@ export function FailedView({ draft, causeMessage, onRetry }: FailedViewProps) {
     >
       <EmptyState
         title={FAILURE_MESSAGE}
-        message={causeMessage ?? 'Try again now, or come back to it later from Home.'}
+        message={
+          consentMessage ?? requestError ?? 'Try again now, or come back to it later from Home.'
+        }
       />
     </Screen>
   );

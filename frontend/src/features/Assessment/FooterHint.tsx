@@ -8,8 +8,10 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 
 const OFFLINE_MESSAGE = 'Connect to get your report.';
 
-/** One line about the button below it. */
+/** One announced line about the button below it. */
 export function FooterHint({ icon, message }: { icon: LucideIcon; message: string }) {
+  useAnnouncement(message);
+
   return (
     <Row gap="sm" justify="center">
       <Icon icon={icon} color="textSecondary" size={16} />
@@ -21,7 +23,5 @@ export function FooterHint({ icon, message }: { icon: LucideIcon; message: strin
 }
 
 export function ConnectionHint() {
-  useAnnouncement(OFFLINE_MESSAGE);
-
   return <FooterHint icon={CloudOff} message={OFFLINE_MESSAGE} />;
 }

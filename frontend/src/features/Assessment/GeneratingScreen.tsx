@@ -4,14 +4,13 @@ import { useCallback } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { FailedView } from './FailedView';
 import { FlaggedView } from './FlaggedView';
+import { SubmissionCheck } from './SubmissionCheck';
 import { useAssessmentState } from './useAssessmentState';
-import { useReportRequest } from './useReportRequest';
 import { WritingView } from './WritingView';
 
 export function GeneratingScreen() {
   const navigation = useAppNavigation();
   const state = useAssessmentState();
-  const { requestReport, errorMessage } = useReportRequest();
   const reportId = state?.stage === 'idle' ? state.reportId : null;
   // True when the job ended while the draft held edits that it never read.
   const hasUnsentEdits = state?.stage === 'draft';
@@ -29,11 +28,6 @@ export function GeneratingScreen() {
   if (state.stage === 'flagged') {
     return <FlaggedView draft={draft} flaggedQuestionIds={state.flaggedQuestionIds} />;
   }
-  return (
-    <FailedView
-      draft={draft}
-      causeMessage={errorMessage}
-      onRetry={() => void requestReport(draft)}
-    />
-  );
+  const failure = <FailedView draft={draft} />;
+  return state.isUnconfirmed ? <SubmissionCheck>{failure}</SubmissionCheck> : failure;
 }

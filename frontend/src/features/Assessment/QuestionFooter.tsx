@@ -13,6 +13,7 @@ export function QuestionFooter({ form }: { form: AnswerForm }) {
   const isOnline = useIsOnline();
   const replacementMessage = usePathReplacementMessage();
   const { questionIndex, isLastQuestion, isSubmitting } = form;
+  const submitHint = form.consentMessage ?? replacementMessage;
   const isSubmitDisabled = isLastQuestion && !isOnline;
 
   function openPreviousQuestion(): void {
@@ -24,9 +25,7 @@ export function QuestionFooter({ form }: { form: AnswerForm }) {
   return (
     <>
       {isSubmitDisabled && <ConnectionHint />}
-      {isLastQuestion && isOnline && replacementMessage && (
-        <FooterHint icon={Info} message={replacementMessage} />
-      )}
+      {isLastQuestion && isOnline && submitHint && <FooterHint icon={Info} message={submitHint} />}
       <Row isWrapping>
         {questionIndex > 0 && (
           <Button

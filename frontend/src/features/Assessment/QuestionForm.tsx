@@ -11,7 +11,6 @@ import type { AssessmentDraft } from '../../domain/assessmentDraft';
 import { LAST_QUESTION_INDEX } from '../../domain/questions';
 import { MAX_LENGTHS } from '../../domain/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { QuestionFooter } from './QuestionFooter';
 import { QuestionCounter, QuestionProgressBar } from './QuestionProgress';
 import { QuestionPrompt } from './QuestionPrompt';
@@ -20,7 +19,6 @@ import { useAnswerForm } from './useAnswerForm';
 export function QuestionForm({ initialDraft }: { initialDraft: AssessmentDraft | null }) {
   const navigation = useAppNavigation();
   const form = useAnswerForm(initialDraft);
-  const leaveGuard = useLeaveGuard(form.saveStatus === 'failed');
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { question, questionIndex, rejectionCount, text } = form;
 
@@ -74,7 +72,7 @@ export function QuestionForm({ initialDraft }: { initialDraft: AssessmentDraft |
           </>
         }
       />
-      <UnsavedTextDialog {...leaveGuard} />
+      <UnsavedTextDialog {...form.leaveGuard} />
     </Screen>
   );
 }

@@ -30,8 +30,8 @@ export const STAGE_CONTENT: Record<AssessmentStage | 'unread', StageContent> = {
   draft: {
     icon: PenLine,
     card: {
-      title: 'Pick up where you left off',
-      message: 'What you wrote is saved on this phone.',
+      title: 'Carry on when ready',
+      message: 'Your answers are saved here.',
       actionLabel: 'Resume',
     },
     tile: { title: 'New assessment', message: 'Resume where you left off.' },

@@ -12,6 +12,7 @@ import { getQuestion, LAST_QUESTION_INDEX, QUESTIONS } from '../../domain/questi
 import { useAccount } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAutosave } from '../../hooks/useAutosave';
+import { useAutosaveLeaveGuard } from '../../hooks/useLeaveGuard';
 import { DRAFT_KEY } from './storedKeys';
 import { useReportRequest } from './useReportRequest';
 
@@ -22,7 +23,8 @@ export function useAnswerForm(initialDraft: AssessmentDraft | null) {
   const account = useAccount();
   const navigation = useAppNavigation();
   const autosave = useAutosave();
-  const { requestReport } = useReportRequest();
+  const leaveGuard = useAutosaveLeaveGuard(autosave);
+  const { requestReport, consentMessage } = useReportRequest();
   const [draft, setDraft] = useState(() => initialDraft ?? createDraft(account.createId()));
   const [rejectionCount, setRejectionCount] = useState(0);
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -59,11 +61,13 @@ export function useAnswerForm(initialDraft: AssessmentDraft | null) {
     text,
     isLastQuestion,
     isSubmitting,
+    consentMessage,
     /** How often this answer was refused; it changes on each refusal. */
     rejectionCount,
     errorMessage: rejectionCount > 0 ? validationError : null,
     canSkipToEnd: !isLastQuestion && countValidAnswers(draft) === QUESTIONS.length,
     saveStatus: autosave.status,
+    leaveGuard,
     openQuestion,
     saveNow: () => void autosave.flush(),
     updateText: (nextText: string) => {

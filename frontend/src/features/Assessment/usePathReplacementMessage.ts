@@ -1,5 +1,4 @@
-import { countDaysBetween } from '../../domain/calendarDate';
-import { PATH_DAY_COUNT } from '../../domain/pathDays';
+import { getCurrentDayNumber, PATH_DAY_COUNT } from '../../domain/pathDays';
 import { useToday } from '../../hooks/useDeviceState';
 import { useLatestRow } from '../../hooks/useRows';
 
@@ -7,6 +6,6 @@ import { useLatestRow } from '../../hooks/useRows';
 export function usePathReplacementMessage(): string | null {
   const path = useLatestRow('path', 'active');
   const today = useToday();
-  const isPathRunning = path && countDaysBetween(path.startDate, today) < PATH_DAY_COUNT;
+  const isPathRunning = path && getCurrentDayNumber(path.startDate, today) <= PATH_DAY_COUNT;
   return isPathRunning ? 'A new report will replace your current path.' : null;
 }

@@ -30,7 +30,7 @@ export function ConsentNotice({ providerName }: { providerName: string }) {
       <NoticeItem
         icon={UserRound}
         title="For adults, and up to you"
-        detail="Agreeing confirms you are 18 or older. You can withdraw in Profile."
+        detail="You can withdraw in Profile. Your journal and habits work either way."
       />
     </Stack>
   );

@@ -88,6 +88,22 @@ describe('failed', () => {
     expect(await screen.findByText(/That was a lot of tries/)).toBeOnTheScreen();
   });
 
+  test('a retry whose response is lost shows progress until the next sync ends', async () => {
+    const { user, api } = await renderWithFakes(<GeneratingScreen />, { drafts: SUBMITTED_DRAFTS });
+    const releaseRequest = api.holdRoute('/reports');
+    const releaseSync = api.holdRoute('/changes');
+    api.failRoute('/reports');
+    await user.press(screen.getByRole('button', { name: 'Retry' }));
+    await waitForIdle();
+
+    act(releaseRequest);
+    await waitForIdle();
+
+    expect(screen.getByRole('heading', { name: 'Writing your report' })).toBeOnTheScreen();
+    act(releaseSync);
+    expect(await screen.findByRole('heading', { name: FAILURE_MESSAGE })).toBeOnTheScreen();
+  });
+
   test('Retry is disabled offline', async () => {
     await renderWithFakes(<GeneratingScreen />, { drafts: SUBMITTED_DRAFTS, isOnline: false });
 

@@ -161,6 +161,17 @@ describe('submitting', () => {
     expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
   });
 
+  test('declining consent says why there is no report', async () => {
+    const { runtime } = await renderDraft({}, { rows: [buildUser({ aiConsent: false })] });
+    await pressButton('Submit');
+
+    act(() => runtime.overlayStore.getState().resolveConsent?.(false));
+
+    expect(
+      await screen.findByText('Wren needs your permission to write a report.'),
+    ).toBeOnTheScreen();
+  });
+
   test('the last question says that the active path will be replaced', async () => {
     await renderDraft({}, { rows: [buildPath()] });
 
