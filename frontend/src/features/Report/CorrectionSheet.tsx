@@ -38,9 +38,7 @@ export function CorrectionSheet({ isOpen, target, onClose }: CorrectionSheetProp
       </Text>
       <LimitedTextField
         label="What would you change?"
-        multiline
         autoFocus
-        returnKeyType="default"
         value={form.values.text}
         error={form.errors?.text}
         limit={MAX_LENGTHS.correction}

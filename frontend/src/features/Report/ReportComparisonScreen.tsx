@@ -1,15 +1,12 @@
 import { useState } from 'react';
 
-import type { Row as DataRow } from '../../api/types';
-import { RootChip } from '../../components/RootChip';
-import { Row } from '../../components/Row';
+import type { Row } from '../../api/types';
 import { Screen } from '../../components/Screen';
-import { SPACING } from '../../design/tokens';
-import { ROOT_SHORT_NAMES, ROOTS } from '../../domain/roots';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
 import { useRow } from '../../hooks/useRows';
 import { ReportFallback } from './ReportFallback';
 import { RootComparison } from './RootComparison';
+import { RootPicker } from './RootPicker';
 import { usePreviousReport } from './usePreviousReport';
 
 export function ReportComparisonScreen() {
@@ -24,8 +21,8 @@ export function ReportComparisonScreen() {
 }
 
 interface ComparisonViewProps {
-  report: DataRow<'report'>;
-  previousReport: DataRow<'report'>;
+  report: Row<'report'>;
+  previousReport: Row<'report'>;
 }
 
 function ComparisonView({ report, previousReport }: ComparisonViewProps) {
@@ -35,27 +32,7 @@ function ComparisonView({ report, previousReport }: ComparisonViewProps) {
 
   return (
     <Screen onBack={navigation.goBack} overline="In your own words" title="Then and now">
-      <Row
-        role="radiogroup"
-        aria-label="Root"
-        gap="none"
-        isWrapping
-        style={{ columnGap: SPACING.xs }}
-      >
-        {ROOTS.map((root) => (
-          <RootChip
-            key={root}
-            root={root}
-            label={ROOT_SHORT_NAMES[root]}
-            role="radio"
-            aria-checked={root === selectedRoot}
-            isSelected={root === selectedRoot}
-            onPress={() => {
-              setSelectedRoot(root);
-            }}
-          />
-        ))}
-      </Row>
+      <RootPicker selectedRoot={selectedRoot} onSelect={setSelectedRoot} />
       <RootComparison root={selectedRoot} report={report} previousReport={previousReport} />
     </Screen>
   );

@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import type { ColorToken } from '../../design/colors';
 import { formatDayAndMonth } from '../../domain/dateFormat';
 import { QUESTIONS } from '../../domain/questions';
-import { getLevelName, type Root } from '../../domain/roots';
+import { getLevelName, type Root, ROOT_NAMES } from '../../domain/roots';
 import { useToday } from '../../hooks/useDeviceState';
 import { useRows } from '../../hooks/useRows';
 
@@ -28,7 +28,10 @@ export function RootComparison({ root, report, previousReport }: RootComparisonP
   return (
     <Entrance key={root}>
       <Stack gap="xxl">
-        <Card variant="hero">
+        <Card variant="hero" gap="md">
+          <Text variant="overline" color={root} role="heading" align="center">
+            {ROOT_NAMES[root]}
+          </Text>
           <Row gap="sm">
             <LevelColumn {...earlierSide} root={root} />
             <Icon icon={ArrowRight} color="textMuted" />
@@ -71,11 +74,11 @@ function LevelColumn({ label, color, report, root }: ComparisonSide & { root: Ro
       align="center"
       isFlexible
     >
-      <Text variant="caption" color="textMuted" align="center">
-        {date}
-      </Text>
       <Text variant="title" color={color}>
         {levelName}
+      </Text>
+      <Text variant="caption" color="textMuted" align="center">
+        {date}
       </Text>
     </Stack>
   );

@@ -68,7 +68,7 @@ describe('Then and now', () => {
   test('selecting another root replaces the comparison', async () => {
     const { user } = await renderWithFakes(<ReportComparisonScreen />, options);
 
-    await user.press(screen.getByRole('radio', { name: 'Connection' }));
+    await user.press(screen.getByRole('radio', { name: 'Connection and Communication' }));
 
     expect(await screen.findByLabelText('Now, 9 March: Steady')).toBeOnTheScreen();
   });
