@@ -54,18 +54,26 @@ test('a new name reaches the server', async ({ page, startSignedIn }) => {
   await expect.poll(() => account.fetchRows('user')).toMatchObject([{ displayName: 'Zoë' }]);
 });
 
-test('AI consent can be withdrawn and given again', async ({ page, startSignedIn }) => {
+test('AI consent can be withdrawn', async ({ page, startSignedIn }) => {
   const account = await startSignedIn('free_day_4');
   await openProfile(page);
-  const consentSwitch = page.getByRole('switch', { name: 'Allow AI features' });
 
-  await consentSwitch.click();
+  await page.getByRole('switch', { name: 'Allow AI features' }).click();
   await page.getByRole('button', { name: 'Turn off' }).click();
-  await expect.poll(() => account.fetchRows('user')).toMatchObject([{ aiConsent: false }]);
 
-  await consentSwitch.click();
+  await expect.poll(() => account.fetchRows('user')).toMatchObject([{ aiConsent: false }]);
+});
+
+test('AI consent can be given from Profile', async ({ page, device, createAccount }) => {
+  const account = await createAccount('free_day_4');
+  await account.api.PATCH('/account', { body: { aiConsent: false } });
+  await device.start(account);
+  await openProfile(page);
+
+  await page.getByRole('switch', { name: 'Allow AI features' }).click();
   await page.getByRole('button', { name: 'I agree' }).click();
-  await expect(consentSwitch).toBeChecked();
+
+  await expect(page.getByRole('switch', { name: 'Allow AI features' })).toBeChecked();
 });
 
 test('deleting the account wipes this device and a second one', async ({

@@ -1,6 +1,8 @@
 /// <reference lib="dom.asynciterable" />
 import { expect, type Page } from '@playwright/test';
 
+import { getEntryCard, leaveEntry, openJournal, startEntry } from './journalSteps';
+
 /** From Welcome, asks for a code to be sent to `email`. */
 export async function requestCode(page: Page, email: string): Promise<void> {
   await page.getByRole('button', { name: 'Continue' }).click();
@@ -23,11 +25,10 @@ export async function signOut(page: Page): Promise<void> {
 
 /** From a tab, writes a journal entry and returns to the list. */
 export async function addJournalEntry(page: Page, text: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Journal' }).click();
-  await page.getByRole('button', { name: 'New entry' }).click();
-  await page.getByRole('textbox', { name: 'Journal entry' }).fill(text);
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await expect(page.getByRole('button', { name: text.slice(0, 20) })).toBeVisible();
+  await openJournal(page);
+  await startEntry(page, text);
+  await leaveEntry(page);
+  await expect(getEntryCard(page, text.slice(0, 20))).toBeVisible();
 }
 
 /** From Home, turns on the app lock and returns. Later prompts fail until `unlockApp`. */

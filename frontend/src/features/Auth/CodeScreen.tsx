@@ -1,4 +1,6 @@
+import { useEffect, useRef } from 'react';
 import { ActivityIndicator } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
@@ -22,9 +24,20 @@ export function CodeScreen() {
   const resend = useResendCode(email, () => {
     form.updateCode('');
   });
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // On a small screen the keyboard covers the error and Resend.
+  useEffect(() => {
+    if (form.fieldError) scrollRef.current?.scrollToEnd();
+  }, [form.fieldError]);
 
   return (
-    <Screen onBack={navigation.goBack} overline="Sign in or join" title="Check your email">
+    <Screen
+      onBack={navigation.goBack}
+      overline="Sign in or join"
+      title="Check your email"
+      scrollRef={scrollRef}
+    >
       <Stack gap="none">
         <Text color="textSecondary">We sent a code to</Text>
         <Text variant="label">{email}</Text>

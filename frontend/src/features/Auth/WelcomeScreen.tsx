@@ -19,10 +19,14 @@ const TEXT_HEIGHT = 460;
 const NOTICE_HEIGHT = 76;
 const MIN_SCENE_HEIGHT = 132;
 const MAX_SCENE_HEIGHT = 420;
+// With larger text a sticky footer would take over half of a small screen.
+const MAX_STICKY_FOOTER_FONT_SCALE = 1.4;
 
 export function WelcomeScreen() {
   const { endReason } = useSessionState();
-  const freeHeight = useWindowDimensions().height - TEXT_HEIGHT - (endReason ? NOTICE_HEIGHT : 0);
+  const { height, fontScale } = useWindowDimensions();
+  const hasStickyFooter = fontScale <= MAX_STICKY_FOOTER_FONT_SCALE;
+  const freeHeight = height - TEXT_HEIGHT - (endReason ? NOTICE_HEIGHT : 0);
   const sceneHeight = Math.min(Math.max(freeHeight, MIN_SCENE_HEIGHT), MAX_SCENE_HEIGHT);
 
   return (
@@ -30,7 +34,7 @@ export function WelcomeScreen() {
       background="hero"
       statusBarColor="background"
       hero={<RootScene hasSun height={sceneHeight} />}
-      footer={<WelcomeFooter />}
+      footer={hasStickyFooter && <WelcomeFooter />}
     >
       {endReason && <Notice message={END_REASON_MESSAGES[endReason]} />}
       <Stack isFlexible justify="flex-end">
@@ -49,6 +53,7 @@ export function WelcomeScreen() {
           </Stack>
         </Entrance>
       </Stack>
+      {!hasStickyFooter && <WelcomeFooter />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { isDeletionConfirmed } from '../../domain/profile';
@@ -21,6 +22,8 @@ export function useDeleteAccount() {
   }
 
   async function deleteAccount(): Promise<void> {
+    // The keyboard would cover either error.
+    Keyboard.dismiss();
     if (!validateConfirmation()) return;
     const isDeleted = await runRequest(() => session.deleteAccount(account));
     // If only the response was lost, the server answers the next request with account_deleted.
