@@ -4,7 +4,6 @@ import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
-import { Stack } from './Stack';
 import { TextLink } from './TextLink';
 import { UnsavedTextDialog } from './UnsavedTextDialog';
 
@@ -43,22 +42,28 @@ export function FormSheet(props: FormSheetProps): ReactElement {
 
   return (
     <>
-      <Sheet isOpen={isOpen && dialog === null} title={title} onClose={requestClose}>
+      <Sheet
+        isOpen={isOpen && dialog === null}
+        title={title}
+        onClose={requestClose}
+        footer={
+          <>
+            {form.saveError && <Notice variant="error" message={form.saveError} />}
+            <Button label={submitLabel} onPress={form.submitForm} />
+          </>
+        }
+      >
         {children}
-        {form.saveError && <Notice variant="error" message={form.saveError} />}
-        <Stack gap="xs">
-          <Button label={submitLabel} onPress={form.submitForm} />
-          {deletePrompt && (
-            <TextLink
-              role="button"
-              color="error"
-              label={deletePrompt.confirmLabel}
-              onPress={() => {
-                setDialog('delete');
-              }}
-            />
-          )}
-        </Stack>
+        {deletePrompt && (
+          <TextLink
+            role="button"
+            color="error"
+            label={deletePrompt.confirmLabel}
+            onPress={() => {
+              setDialog('delete');
+            }}
+          />
+        )}
       </Sheet>
       <UnsavedTextDialog
         isOpen={isOpen && dialog === 'discard'}

@@ -7,6 +7,8 @@ import { CharacterCount } from './CharacterCount';
 import { TextField } from './TextField';
 
 const COUNT_THRESHOLD_RATIO = 0.75;
+// Longer text scrolls inside the input, which keeps the caret in view in a sheet above the keyboard.
+const MAX_INPUT_HEIGHT = 168;
 
 interface LimitedTextFieldProps extends Omit<ComponentProps<typeof TextField>, 'footer'> {
   value: string;
@@ -29,7 +31,7 @@ export function LimitedTextField({
       submitBehavior="blurAndSubmit"
       style={styles.input}
       onChangeText={(text) => {
-        onChangeText(text.replace(/[\r\n]+/g, ' '));
+        onChangeText(text.replace(/[\r\n\t]+/g, ' '));
       }}
       footer={isNearLimit && <CharacterCount text={fieldProps.value} limit={limit} />}
       {...fieldProps}
@@ -37,4 +39,6 @@ export function LimitedTextField({
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: MIN_TARGET_SIZE } });
+const styles = StyleSheet.create({
+  input: { minHeight: MIN_TARGET_SIZE, maxHeight: MAX_INPUT_HEIGHT },
+});

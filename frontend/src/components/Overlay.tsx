@@ -1,14 +1,14 @@
-import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
-import { createStyles } from '../design/createStyles';
-import { DURATION_MS } from '../design/motion';
 import { ThemeScope } from '../design/ThemeScope';
+import { Backdrop } from './Backdrop';
 import { ConcealmentContext } from './ConcealmentContext';
+import { ToastOutlet } from './ToastOutlet';
 
 interface OverlayProps {
   /** The accessible name of the dialog. */
@@ -38,16 +38,11 @@ function OverlayLayer({
   isConcealed,
   children,
 }: OverlayProps & { isConcealed: boolean }): ReactElement {
-  const styles = useStyles();
-  const opacity = useSharedValue(0);
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const insets = useSafeAreaInsets();
 
-  useEffect(() => {
-    opacity.set(withTiming(isClosing ? 0 : 1, { duration: DURATION_MS.entrance }));
-  }, [opacity, isClosing]);
-
-  useEffect(() => {
-    // Unlike Modal, FullWindowOverlay leaves the focus in the input underneath it.
+  // Unlike Modal, FullWindowOverlay leaves the focus in the input underneath it. A passive effect
+  // could run after an autoFocus input in children has taken the focus, and blur that one.
+  useLayoutEffect(() => {
     if (Platform.OS === 'ios') {
       Keyboard.dismiss();
     }
@@ -64,16 +59,16 @@ function OverlayLayer({
           onAccessibilityEscape={onRequestClose}
           style={[styles.layer, isClosing && styles.inert]}
         >
-          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-            <Animated.View
-              aria-hidden
-              onStartShouldSetResponder={() => true}
-              onResponderRelease={onRequestClose}
-              style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}
-            />
-
+          <KeyboardAvoidingView
+            behavior="padding"
+            // The keyboard covers the bottom inset, which children pad.
+            keyboardVerticalOffset={-insets.bottom}
+            style={styles.fill}
+          >
+            <Backdrop isClosing={isClosing} onPress={onRequestClose} />
             <View style={styles.passThrough}>{children}</View>
           </KeyboardAvoidingView>
+          <ToastOutlet />
         </View>
       </GestureHandlerRootView>
     </ThemeScope>
@@ -100,11 +95,10 @@ function OverlayLayer({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
   layer: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   inert: { pointerEvents: 'none' },
   concealed: { opacity: 0, pointerEvents: 'none' },
   passThrough: { flex: 1, pointerEvents: 'box-none' },
-  backdrop: { backgroundColor: colors.scrim },
-}));
+});

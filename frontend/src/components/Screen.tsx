@@ -1,17 +1,16 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { StatusBar } from 'expo-status-bar';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ColorToken } from '../design/colors';
 import { ThemeScope } from '../design/ThemeScope';
 import { SCREEN_GUTTER, SPACING, type SpacingToken } from '../design/tokens';
 import { useTheme } from '../design/useTheme';
 import { FixedScreenBody, ScrollingScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScreenTitle, type ScreenTitleProps } from './ScreenTitle';
+import { ScreenTopBar } from './ScreenTopBar';
 import { Stack } from './Stack';
 
 const BACKGROUND_SCOPES = { background: 'base', inset: 'inset', hero: 'hero' } as const;
@@ -23,8 +22,8 @@ interface ScreenProps
   header?: ReactNode;
   /** Full-width content at the top of the body; the header buttons are drawn over it. */
   hero?: ReactNode;
-  /** The color behind the status bar. Defaults to `sky` with `hero`, else to `background`. */
-  statusBarColor?: ColorToken;
+  /** The color that continues `hero` behind the status bar. */
+  statusBarColor?: 'sky' | 'background';
   /** Content above the title, such as the offline banner. */
   banner?: ReactNode;
   /** Pass false when `children` hold a list; the body then shrinks above the keyboard. */
@@ -47,16 +46,12 @@ export function Screen(props: ScreenProps): ReactElement {
     scrollRef,
     children,
   } = props;
-  const {
-    isScrollable = true,
-    isPadded = true,
-    gap = 'lg',
-    statusBarColor = hero ? 'sky' : background,
-  } = props;
+  const { isScrollable = true, isPadded = true, gap = 'lg', statusBarColor = 'sky' } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(TabBarLayoutContext)?.height;
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  const [isScrolled, setIsScrolled] = useState(false);
   const Body = isScrollable ? ScrollingScreenBody : FixedScreenBody;
 
   return (
@@ -67,24 +62,27 @@ export function Screen(props: ScreenProps): ReactElement {
         keyboardVerticalOffset={-bottomInset}
         style={[styles.fill, { backgroundColor: colors[background] }]}
       >
-        {statusBarColor === 'hero' && <StatusBar style="light" />}
-        <View style={{ height: insets.top, backgroundColor: colors[statusBarColor] }} />
-        {!hero && <ScreenHeader {...props} />}
-        {header}
+        <ScreenTopBar
+          isFloating={Boolean(hero)}
+          isScrolled={isScrollable && isScrolled}
+          backgroundColor={colors[hero ? 'background' : background]}
+        >
+          <ThemeScope name={hero ? 'inset' : BACKGROUND_SCOPES[background]}>
+            <ScreenHeader {...props} />
+          </ThemeScope>
+          {header}
+        </ScreenTopBar>
+        {hero ? (
+          <View style={{ height: insets.top, backgroundColor: colors[statusBarColor] }} />
+        ) : null}
         <Body
           backgroundColor={colors[background]}
           bottomInset={bottomInset}
           tabBarHeight={tabBarHeight ?? 0}
           footer={footer}
           scrollRef={scrollRef}
+          onScrolledChange={setIsScrolled}
         >
-          {hero ? (
-            <View style={styles.heroHeader}>
-              <ThemeScope name="inset">
-                <ScreenHeader {...props} />
-              </ThemeScope>
-            </View>
-          ) : null}
           {hero ? <View style={styles.hero}>{hero}</View> : null}
           {banner || title ? (
             <Stack style={styles.padded}>
@@ -109,5 +107,4 @@ const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
   padded: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.md },
   hero: { marginBottom: SPACING.sm },
-  heroHeader: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1 },
 });

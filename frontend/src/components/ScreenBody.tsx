@@ -8,6 +8,7 @@ import {
 
 import { SPACING } from '../design/tokens';
 import { ScreenFooter } from './ScreenFooter';
+import { useOverflow } from './useOverflow';
 
 export interface ScreenBodyProps {
   backgroundColor: string;
@@ -16,6 +17,8 @@ export interface ScreenBodyProps {
   tabBarHeight: number;
   footer?: ReactNode;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  /** Called on each scroll event, with whether the content has left its top position. */
+  onScrolledChange: (isScrolled: boolean) => void;
   children: ReactNode;
 }
 
@@ -26,11 +29,11 @@ export function ScrollingScreenBody({
   tabBarHeight,
   footer,
   scrollRef,
+  onScrolledChange,
   children,
 }: ScreenBodyProps): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
+  const { isOverflowing, measurementProps } = useOverflow();
   const footerHeightAboveKeyboard = footer ? Math.max(footerHeight - bottomInset, 0) : 0;
 
   return (
@@ -42,12 +45,10 @@ export function ScrollingScreenBody({
         bottomOffset={footerHeightAboveKeyboard + SPACING.xxxl}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        onLayout={(event) => {
-          setViewportHeight(event.nativeEvent.layout.height);
+        onScroll={(event) => {
+          onScrolledChange(event.nativeEvent.contentOffset.y > SPACING.sm);
         }}
-        onContentSizeChange={(_width, height) => {
-          setContentHeight(height);
-        }}
+        {...measurementProps}
         style={styles.fill}
         contentContainerStyle={[
           styles.scrollContent,
@@ -66,7 +67,7 @@ export function ScrollingScreenBody({
           <ScreenFooter
             backgroundColor={backgroundColor}
             bottomInset={bottomInset}
-            hasDivider={contentHeight > viewportHeight + SPACING.lg}
+            hasDivider={isOverflowing}
           >
             {footer}
           </ScreenFooter>

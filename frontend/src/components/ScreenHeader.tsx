@@ -41,6 +41,6 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  header: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.sm },
   side: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
 });

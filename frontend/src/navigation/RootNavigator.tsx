@@ -14,19 +14,20 @@ export function RootNavigator() {
 
   return (
     <ErrorBoundary>
-      {account ? (
-        <AccountProvider key={account.token} account={account}>
-          <AppLockGate SupportView={SupportView}>
-            <HistoryGate>
-              <SignedInNavigator />
-            </HistoryGate>
-          </AppLockGate>
-        </AccountProvider>
-      ) : (
-        <SignedOutNavigator />
-      )}
+      <ToastHost>
+        {account ? (
+          <AccountProvider key={account.token} account={account}>
+            <AppLockGate SupportView={SupportView}>
+              <HistoryGate>
+                <SignedInNavigator />
+              </HistoryGate>
+            </AppLockGate>
+          </AccountProvider>
+        ) : (
+          <SignedOutNavigator />
+        )}
+      </ToastHost>
       <ReminderScheduler />
-      <ToastHost />
     </ErrorBoundary>
   );
 }

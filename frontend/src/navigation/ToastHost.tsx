@@ -1,19 +1,17 @@
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
 
-import { Toast } from '../components/Toast';
-import { SCREEN_GUTTER, SPACING } from '../design/tokens';
+import { ToastMessageContext, ToastOutlet } from '../components/ToastOutlet';
+import { useAnnouncement } from '../components/useAnnouncement';
 import { useRuntime } from '../hooks/useRuntime';
 
 const TOAST_DURATION_MS = 4000;
 
-/** Shows the current toast at the top of the window, where the keyboard cannot cover it. */
-export function ToastHost() {
+/** Shows the current toast above children and their overlays, and removes it after a delay. */
+export function ToastHost({ children }: PropsWithChildren) {
   const { overlayStore } = useRuntime();
   const toast = useStore(overlayStore, (state) => state.toast);
-  const insets = useSafeAreaInsets();
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return;
@@ -25,14 +23,10 @@ export function ToastHost() {
     };
   }, [overlayStore, toast]);
 
-  if (!toast) return null;
   return (
-    <View style={[styles.host, { top: insets.top + SPACING.sm }]}>
-      <Toast message={toast.message} />
-    </View>
+    <ToastMessageContext value={toast?.message ?? null}>
+      {children}
+      <ToastOutlet />
+    </ToastMessageContext>
   );
 }
-
-const styles = StyleSheet.create({
-  host: { position: 'absolute', left: SCREEN_GUTTER, right: SCREEN_GUTTER, pointerEvents: 'none' },
-});
