@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CONTROL_HEIGHT, SPACING } from '../design/tokens';
 import { Icon } from './Icon';
@@ -10,6 +10,9 @@ import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+// `value` and `trailing` wrap when the labels would get less than this, scaled by the font size.
+const MIN_LABEL_WIDTH = 110;
 
 export interface ListRowProps extends Pick<
   TouchableProps,
@@ -42,13 +45,14 @@ export function ListRow({
   isDisabled = false,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const enabledTitleColor = isDestructive ? 'error' : 'text';
   const RowIcon = isProminent ? IconBadge : Icon;
   const content = (
     <>
       {icon && <RowIcon icon={icon} color={isDestructive ? 'error' : 'accent'} />}
-      <Row gap="xs" isFlexible isWrapping>
-        <Stack gap="none" style={styles.labels}>
+      <Row gap="sm" isFlexible isWrapping>
+        <Stack gap="none" style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
           <Text
             variant={isProminent ? 'label' : 'body'}
             color={isDisabled ? 'textMuted' : enabledTitleColor}
@@ -62,8 +66,8 @@ export function ListRow({
           ) : null}
         </Stack>
         {value ? <Text color="textMuted">{value}</Text> : null}
+        {trailing}
       </Row>
-      {trailing}
       {hasChevron && <Icon icon={ChevronRight} color="textMuted" />}
     </>
   );
@@ -87,8 +91,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  // The value wraps below the labels when they would get less than flexBasis.
-  labels: { flexGrow: 1, flexBasis: 120 },
+  labels: { flexGrow: 1, flexShrink: 1 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,11 +6,14 @@ import { createStyles } from '../design/createStyles';
 import { useTransitionValue } from '../design/motion';
 import { RADIUS, SHADOW, SPACING } from '../design/tokens';
 import type { ChoiceOption } from './ChoiceChips';
+import { TAB_ROLE } from './tabRole';
 import { Text } from './Text';
 import { toPercentage } from './toPercentage';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
+// Three labels fit a 320-point screen up to this scale.
+const MAX_LABEL_FONT_SCALE = 1.5;
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the tab list. */
@@ -42,7 +45,7 @@ export function SegmentedControl<Value extends string>({
       {options.map((option) => (
         <Touchable
           key={option.value}
-          role="tab"
+          role={TAB_ROLE}
           aria-selected={option.value === value}
           onPress={() => {
             onChange(option.value);
@@ -53,7 +56,7 @@ export function SegmentedControl<Value extends string>({
             variant="label"
             color={option.value === value ? 'text' : 'textSecondary'}
             numberOfLines={1}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           >
             {option.label}
           </Text>

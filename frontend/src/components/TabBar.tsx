@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { createStyles } from '../design/createStyles';
 import { SPACING } from '../design/tokens';
 import { Icon } from './Icon';
+import { TAB_ROLE } from './tabRole';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,7 +24,7 @@ const ICONS_BY_ROUTE_NAME: Partial<Record<string, LucideIcon>> = {
 };
 
 // Five labels fit a 320-point screen up to this scale; iOS adds its large content viewer.
-const MAX_LABEL_FONT_SCALE = 1.35;
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 /** The `tabBar` of the bottom tab navigator. Each route name is its label. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -50,7 +51,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={route.name}

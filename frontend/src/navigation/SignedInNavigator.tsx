@@ -23,11 +23,12 @@ import { ReportScreen } from '../features/Report/ReportScreen';
 import { SupportScreen } from '../features/Support/SupportScreen';
 import { UnsyncedChangesScreen } from '../features/Sync/UnsyncedChangesScreen';
 import { ProfileRoute } from './ProfileRoute';
-import { COVER_OPTIONS, renderStackScreen, Stack, STACK_OPTIONS } from './stack';
+import { renderStackScreen, Stack, STACK_OPTIONS, useCoverOptions } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator() {
   const theme = useNavigationTheme();
+  const coverOptions = useCoverOptions();
   const launchRoute = useLaunchRoute();
   if (launchRoute === undefined) return null;
 
@@ -39,7 +40,7 @@ export function SignedInNavigator() {
         <Stack.Screen
           name="AssessmentIntro"
           component={AssessmentIntroScreen}
-          options={COVER_OPTIONS}
+          options={coverOptions}
         />
         <Stack.Screen name="Question" component={QuestionScreen} />
         <Stack.Screen name="Generating" component={GeneratingScreen} />
@@ -52,12 +53,8 @@ export function SignedInNavigator() {
         <Stack.Screen name="JournalEntry" component={JournalEntryScreen} />
         <Stack.Screen name="Goal" component={GoalScreen} />
         <Stack.Screen name="Letter" component={LetterScreen} />
-        <Stack.Screen
-          name="ContentReport"
-          component={ContentReportScreen}
-          options={COVER_OPTIONS}
-        />
-        <Stack.Screen name="Paywall" component={PaywallScreen} options={COVER_OPTIONS} />
+        <Stack.Screen name="ContentReport" component={ContentReportScreen} options={coverOptions} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} options={coverOptions} />
         <Stack.Screen name="Profile" component={ProfileRoute} />
         <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
