@@ -16,7 +16,6 @@ interface CheckboxProps extends Pick<TouchableProps, 'accessibilityHint' | 'styl
   trailing?: ReactNode;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  isDisabled?: boolean;
 }
 
 export function Checkbox({
@@ -26,7 +25,6 @@ export function Checkbox({
   trailing,
   isChecked,
   onChange,
-  isDisabled = false,
   style,
   ...accessibilityProps
 }: CheckboxProps): ReactElement {
@@ -36,7 +34,6 @@ export function Checkbox({
       aria-label={label}
       aria-checked={isChecked}
       accessibilityHint={subtitle}
-      disabled={isDisabled}
       onPress={() => {
         onChange(!isChecked);
       }}
@@ -46,7 +43,7 @@ export function Checkbox({
       <CheckMark isChecked={isChecked} />
       {!isLabelHidden && (
         <Stack gap="none" isFlexible>
-          <Text color={isDisabled ? 'textMuted' : 'text'}>{label}</Text>
+          <Text>{label}</Text>
           {subtitle ? (
             <Text variant="caption" color="textMuted">
               {subtitle}

@@ -21,7 +21,6 @@ interface ConfirmDialogProps {
   onCancel: () => void;
   isDestructive?: boolean;
   isLoading?: boolean;
-  isConfirmDisabled?: boolean;
   /** Content between the message and the buttons, such as a field or an error. */
   children?: ReactNode;
 }
@@ -36,7 +35,6 @@ export function ConfirmDialog({
   onCancel,
   isDestructive = false,
   isLoading = false,
-  isConfirmDisabled = false,
   children,
 }: ConfirmDialogProps): ReactElement | null {
   const styles = useStyles();
@@ -73,7 +71,6 @@ export function ConfirmDialog({
                 label={confirmLabel}
                 variant={isDestructive ? 'destructive' : 'primary'}
                 isLoading={isLoading}
-                isDisabled={isConfirmDisabled}
                 onPress={onConfirm}
               />
               <Button
