@@ -14,6 +14,7 @@ const MAX_SCREENSHOT_ATTEMPTS = 5;
 
 const LARGE_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
+export const LARGEST_PHONE = { width: 430, height: 932, insets: { top: 59, bottom: 34 } };
 type Phone = typeof LARGE_PHONE;
 
 async function emulatePhone(page: Page, session: CDPSession, { width, height, insets }: Phone) {
@@ -57,7 +58,7 @@ async function captureThemes(page: Page, name: string, phone: Phone): Promise<Sh
     const content = await takeStableScreenshot(page);
     writeFileSync(path.join(VARIANT_DIRECTORY, `${variantName}.png`), content);
     images.push({ content, width: phone.width });
-    if (phone === LARGE_PHONE) {
+    if (phone !== SMALL_PHONE) {
       expect.soft(await findAxeViolations(page), `axe violations in ${variantName}`).toEqual([]);
     }
   }
@@ -65,27 +66,40 @@ async function captureThemes(page: Page, name: string, phone: Phone): Promise<Sh
   return images;
 }
 
-async function captureState(browser: Browser, page: Page, session: CDPSession, name: string) {
+async function captureState(
+  browser: Browser,
+  page: Page,
+  session: CDPSession,
+  largePhone: Phone,
+  name: string,
+) {
   // The pointer rests on the last clicked control, which would be drawn as hovered.
   await page.mouse.move(0, 0);
-  const largeImages = await captureThemes(page, name, LARGE_PHONE);
+  const largeImages = await captureThemes(page, name, largePhone);
   await emulatePhone(page, session, SMALL_PHONE);
   const smallImages = await captureThemes(page, name, SMALL_PHONE);
-  await emulatePhone(page, session, LARGE_PHONE);
+  await emulatePhone(page, session, largePhone);
   await page.emulateMedia({ colorScheme: 'light' });
 
   const sheetPath = path.join(SCREENSHOT_DIRECTORY, `${name}.png`);
   await writeContactSheet(browser, [...largeImages, ...smallImages], sheetPath);
 }
 
-/** `capture(name)` saves the current state in both themes at both sizes, and checks accessibility. */
-export const test = base.extend<{ capture: (name: string) => Promise<void> }>({
-  capture: async ({ browser, page }, use) => {
+interface ScreenshotFixtures {
+  /** The phone that the test runs on; each capture also covers the smallest phone. */
+  largePhone: Phone;
+  /** Saves the current state in both themes at both sizes, and checks accessibility. */
+  capture: (name: string) => Promise<void>;
+}
+
+export const test = base.extend<ScreenshotFixtures>({
+  largePhone: [LARGE_PHONE, { option: true }],
+  capture: async ({ browser, page, largePhone }, use) => {
     mkdirSync(VARIANT_DIRECTORY, { recursive: true });
     await page.addInitScript(relayMediaQueryChanges);
     const session = await page.context().newCDPSession(page);
-    await emulatePhone(page, session, LARGE_PHONE);
-    await use((name) => captureState(browser, page, session, name));
+    await emulatePhone(page, session, largePhone);
+    await use((name) => captureState(browser, page, session, largePhone, name));
   },
 });
 
