@@ -53,6 +53,21 @@ test('an idiom gets an ordinary reply', async ({ page, startSignedIn }) => {
   await expect(getButton(page, 'Find support now')).toBeHidden();
 });
 
+test('a reply that is taller than the thread opens at its start', async ({
+  page,
+  startSignedIn,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await startSignedIn('free_day_4');
+  await openGuide(page);
+
+  await sendMessage(page, 'Where do I start?');
+
+  const reply = page.getByLabel(/^Wren: /);
+  await expect(reply).toBeInViewport({ ratio: 0.8 });
+  await expect(getButton(page, 'Report this')).not.toBeInViewport();
+});
+
 test.describe('after five free messages', () => {
   test.beforeEach(async ({ page, device, createAccount }) => {
     const account = await createAccount('free_day_4');
@@ -72,6 +87,14 @@ test.describe('after five free messages', () => {
 
     await expect(getButton(page, 'Find support now')).toBeInViewport();
     await expect(getButton(page, 'Subscribe')).toBeHidden();
+  });
+
+  test('the refusal is in view after the Paywall is closed', async ({ page }) => {
+    await sendMessage(page, 'One more thing.');
+
+    await getButton(page, 'Close').click();
+
+    await expect(getButton(page, 'Retry')).toBeInViewport({ ratio: 1 });
   });
 
   test('the refused message survives a restart', async ({ page, device }) => {

@@ -58,7 +58,6 @@ test('the sixth message is answered after a purchase', async ({ page, device, cr
   await sendMessage(page, 'One more thing.');
 
   await page.getByRole('button', SUBSCRIBE_BUTTON).click();
-  await page.getByRole('button', { name: 'Retry' }).click();
 
   await expect.poll(() => account.fetchRows('chatMessage')).toHaveLength(12);
 });

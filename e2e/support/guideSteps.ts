@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { FREE_DAILY_MESSAGE_COUNT } from '../../frontend/src/domain/chatQuota';
 import type { Account } from './account';
 
 export function getComposer(page: Page): Locator {
@@ -20,8 +21,8 @@ export async function sendMessage(page: Page, text: string): Promise<void> {
 
 /** Sends the day's five free messages through the API and waits for their replies. */
 export async function spendFreeMessages(account: Account): Promise<void> {
-  for (let number = 1; number <= 5; number += 1) {
-    await account.api.POST('/chat', { body: { id: randomUUID(), text: `Question ${number}` } });
-    await expect.poll(() => account.fetchRows('chatMessage')).toHaveLength(number * 2);
+  for (let sentCount = 1; sentCount <= FREE_DAILY_MESSAGE_COUNT; sentCount += 1) {
+    await account.api.POST('/chat', { body: { id: randomUUID(), text: `Question ${sentCount}` } });
+    await expect.poll(() => account.fetchRows('chatMessage')).toHaveLength(sentCount * 2);
   }
 }

@@ -16,7 +16,7 @@ interface StarterSource {
 
 function buildKeyGapQuestion(quote: StarterSource['keyGapQuote']): string {
   return quote && countCharacters(quote.text) <= MAX_QUOTE_LENGTH
-    ? `Help me with something I wrote: "${quote.text}"`
+    ? `Help me with something I wrote: “${quote.text}”`
     : 'What can I do about my key gap?';
 }
 

@@ -10,7 +10,7 @@ test("quotes the member's key gap", () => {
   const keyGapQuote = { text: 'I make tea instead.' };
 
   expect(listStarterQuestions({ focusRoot: 'purpose', keyGapQuote })).toContain(
-    'Help me with something I wrote: "I make tea instead."',
+    'Help me with something I wrote: “I make tea instead.”',
   );
 });
 

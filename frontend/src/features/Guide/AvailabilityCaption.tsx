@@ -7,6 +7,7 @@ import { countFreeMessagesLeft, FREE_DAILY_MESSAGE_COUNT } from '../../domain/ch
 import { useIsOnline, useToday } from '../../hooks/useDeviceState';
 import { OFFLINE_AI_MESSAGE } from '../../hooks/useServerAction';
 import { useIsSubscribed, useUser } from '../../hooks/useUser';
+import { MAX_FIXED_TEXT_SCALE } from './fixedTextScale';
 
 /** Says that the device is offline, or how many free messages are left; empty for a subscriber. */
 export function AvailabilityCaption() {
@@ -19,7 +20,12 @@ export function AvailabilityCaption() {
     return (
       <Row gap="sm">
         <Icon icon={CloudOff} color="textSecondary" size={16} />
-        <Text role="status" variant="captionStrong" color="textSecondary">
+        <Text
+          role="status"
+          variant="captionStrong"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        >
           {OFFLINE_AI_MESSAGE}
         </Text>
       </Row>
@@ -27,7 +33,12 @@ export function AvailabilityCaption() {
   }
   if (!user || isSubscribed !== false) return null;
   return (
-    <Text variant="caption" color="textMuted" align="center">
+    <Text
+      variant="caption"
+      color="textMuted"
+      align="center"
+      maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+    >
       {countFreeMessagesLeft(user, today)} of {FREE_DAILY_MESSAGE_COUNT} free messages left today
     </Text>
   );

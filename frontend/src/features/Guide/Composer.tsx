@@ -14,13 +14,14 @@ import { MAX_LENGTHS } from '../../domain/text';
 import { useIsOnline } from '../../hooks/useDeviceState';
 import { AvailabilityCaption } from './AvailabilityCaption';
 import { useComposer } from './useComposer';
+import type { SendMessage } from './useMessageDelivery';
 
 const MAX_INPUT_HEIGHT_RATIO = 0.17;
 
 interface ComposerProps {
   /** False below the support card, where a message limit must not discourage writing. */
   isQuotaShown: boolean;
-  onSend: (text: string) => Promise<boolean>;
+  onSend: SendMessage;
 }
 
 export function Composer({ isQuotaShown, onSend }: ComposerProps) {
@@ -29,6 +30,8 @@ export function Composer({ isQuotaShown, onSend }: ComposerProps) {
   const isOnline = useIsOnline();
   const composer = useComposer(onSend);
   const [isFocused, setIsFocused] = useState(false);
+  // Disabling a focused input closes the keyboard, so a lost connection then disables only Send.
+  const isDisabled = !isOnline && !isFocused;
 
   return (
     <Stack gap="sm" style={styles.container}>
@@ -42,14 +45,14 @@ export function Composer({ isQuotaShown, onSend }: ComposerProps) {
       <Row
         gap="sm"
         align="flex-end"
-        style={[styles.field, isFocused && styles.focusedField, !isOnline && styles.disabledField]}
+        style={[styles.field, isFocused && styles.focusedField, isDisabled && styles.disabledField]}
       >
         <TextInputBase
           multiline
           aria-label="Message to Wren"
-          aria-disabled={!isOnline}
+          aria-disabled={isDisabled}
           placeholder="Ask Wren"
-          editable={isOnline && composer.isLoaded}
+          editable={!isDisabled && composer.isLoaded}
           value={composer.text}
           style={[styles.input, { maxHeight: height * MAX_INPUT_HEIGHT_RATIO }]}
           onChangeText={composer.updateText}
@@ -76,7 +79,7 @@ export function Composer({ isQuotaShown, onSend }: ComposerProps) {
 const useStyles = createStyles(({ colors }) => ({
   container: {
     paddingHorizontal: SCREEN_GUTTER,
-    paddingTop: SPACING.xs,
+    paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
   field: {

@@ -8,9 +8,7 @@ import { WrenAvatar } from '../../components/WrenAvatar';
 import { createStyles } from '../../design/createStyles';
 import { SCREEN_GUTTER, SPACING } from '../../design/tokens';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-
-// The header never scrolls, so larger text would leave the thread no room above the keyboard.
-const MAX_FONT_SCALE = 1.3;
+import { MAX_FIXED_TEXT_SCALE } from './fixedTextScale';
 
 export function GuideHeader() {
   const styles = useStyles();
@@ -20,10 +18,10 @@ export function GuideHeader() {
     <Row style={styles.header}>
       <WrenAvatar />
       <Stack gap="none" isFlexible>
-        <Text variant="heading" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="heading" role="heading" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
           Wren
         </Text>
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
           Your AI guide, not a person or a therapist
         </Text>
       </Stack>

@@ -1,7 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { TypingIndicator } from '../../components/TypingIndicator';
@@ -10,9 +8,7 @@ import type { ThreadItem } from '../../domain/chatThread';
 import { useSheetState } from '../../hooks/useSheetState';
 import { ThreadRow } from './ThreadRow';
 import type { MessageDelivery } from './useMessageDelivery';
-
-// As a fraction of the list's height: closer to the end than this, the list follows new messages.
-const AUTOSCROLL_THRESHOLD = 0.25;
+import { useThreadScroll } from './useThreadScroll';
 
 interface MessageListProps {
   items: ThreadItem[];
@@ -22,20 +18,13 @@ interface MessageListProps {
 }
 
 export function MessageList({ items, delivery, isTyping, onLoadEarlier }: MessageListProps) {
-  const listRef = useRef<FlashListRef<ThreadItem>>(null);
-  const isAnimated = !useReducedMotion();
+  const scrollProps = useThreadScroll(items, isTyping);
   const discardPrompt = useSheetState<ThreadItem>();
-  const lastItemId = items.at(-1)?.id;
-
-  // The member may send or retry from far up the thread.
-  useEffect(() => {
-    if (isTyping) listRef.current?.scrollToEnd({ animated: isAnimated });
-  }, [isTyping, lastItemId, isAnimated]);
 
   return (
     <>
       <FlashList
-        ref={listRef}
+        {...scrollProps}
         data={items}
         keyExtractor={(item) => item.id}
         getItemType={(item) => item.role}
@@ -43,11 +32,6 @@ export function MessageList({ items, delivery, isTyping, onLoadEarlier }: Messag
           <ThreadRow item={item} delivery={delivery} onDiscard={discardPrompt.openSheet} />
         )}
         ListFooterComponent={<View style={styles.footer}>{isTyping && <TypingIndicator />}</View>}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,
-          animateAutoScrollToBottom: isAnimated,
-        }}
         tabIndex={0}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -5,11 +5,12 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAutosave } from '../../hooks/useAutosave';
 import { useDraft } from '../../hooks/useStoredValue';
 import { COMPOSER_DRAFT_KEY } from './storedKeys';
+import type { SendMessage } from './useMessageDelivery';
 
 const CHARACTER_COUNT_THRESHOLD = 800;
 
 /** onSend resolves to true once it has stored the text; otherwise the text returns to the field. */
-export function useComposer(onSend: (text: string) => Promise<boolean>) {
+export function useComposer(onSend: SendMessage) {
   const account = useAccount();
   const draft = useDraft(COMPOSER_DRAFT_KEY);
   const autosave = useAutosave();
@@ -27,16 +28,20 @@ export function useComposer(onSend: (text: string) => Promise<boolean>) {
     autosave.schedule(() => account.saveDraft(COMPOSER_DRAFT_KEY.name, newDraft));
   }
 
+  async function saveText(newText: string): Promise<void> {
+    updateText(newText);
+    await autosave.flush();
+  }
+
   async function submitText(): Promise<void> {
     // A second tap can arrive before the first has rendered.
     if (isSubmitting.current) return;
     isSubmitting.current = true;
     latestText.current = '';
     setEditedText('');
-    const isStored = await onSend(text);
+    const isStored = await onSend(text, () => saveText(latestText.current));
     isSubmitting.current = false;
-    updateText(isStored ? latestText.current : text + latestText.current);
-    await autosave.flush();
+    if (!isStored) await saveText(text + latestText.current);
   }
 
   return {

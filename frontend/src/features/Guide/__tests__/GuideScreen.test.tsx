@@ -43,6 +43,15 @@ async function sendMessage(text: string): Promise<void> {
 }
 
 describe('composer', () => {
+  test('does not render the thread for a keystroke', async () => {
+    await renderWithFakes(<GuideScreen />, { rows: [REPLY] });
+    const previousProps = screen.getByText('Start small.').props;
+
+    fireEvent.changeText(getComposer(), 'H');
+
+    expect(screen.getByText('Start small.').props).toBe(previousProps);
+  });
+
   test('sends the trimmed text', async () => {
     const { api } = await renderWithFakes(<GuideScreen />);
 
@@ -117,6 +126,17 @@ describe('composer', () => {
     expect(screen.getByText('Available when online.')).toBeOnTheScreen();
   });
 
+  test('stays editable when the connection drops during typing', async () => {
+    const { services } = await renderWithFakes(<GuideScreen />);
+    fireEvent(getComposer(), 'focus');
+
+    act(() => {
+      services.networkMonitor.setOnline(false);
+    });
+
+    expect(getComposer()).toBeEnabled();
+  });
+
   test('shows the free messages left today', async () => {
     const rows = [buildUser({ chatQuotaDate: TODAY, chatMessageCount: 2 })];
 
@@ -168,7 +188,9 @@ describe('delivery', () => {
     act(() => runtime.overlayStore.getState().resolveConsent?.(false));
     await waitForIdle();
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Not sent. Your message is saved.');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Not sent. Wren needs your permission first.',
+    );
   });
 
   test('retries an unsent message with its id', async () => {
@@ -195,6 +217,42 @@ describe('delivery', () => {
     await pressButton('Discard message');
 
     expect(screen.queryByText('Hello')).toBeNull();
+  });
+});
+
+describe('a message over the free limit', () => {
+  async function renderRefusedMessage() {
+    const app = await renderWithFakes(<GuideScreen />);
+    const restoreRoute = app.api.failRoute('/chat', { status: 402, code: 'subscription_required' });
+    await sendMessage('Hello');
+    restoreRoute();
+    return app;
+  }
+
+  test('says why it was not sent', async () => {
+    await renderRefusedMessage();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/used the day's free messages/);
+  });
+
+  test('is sent again after a purchase', async () => {
+    const { api, receiveRows } = await renderRefusedMessage();
+
+    await receiveRows([buildUser(SUBSCRIBER_FIELDS)]);
+    await waitForIdle();
+
+    expect(api.listRows('chatMessage')).toMatchObject([{ text: 'Hello' }]);
+  });
+
+  test('is not sent after a purchase once it is discarded', async () => {
+    const { api, receiveRows } = await renderRefusedMessage();
+    await pressButton('Discard');
+    await pressButton('Discard message');
+
+    await receiveRows([buildUser(SUBSCRIBER_FIELDS)]);
+    await waitForIdle();
+
+    expect(api.listRows('chatMessage')).toEqual([]);
   });
 });
 
