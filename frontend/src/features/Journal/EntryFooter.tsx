@@ -33,7 +33,7 @@ interface EntryFooterProps {
 }
 
 export function EntryFooter({ editorStore, reflectionState }: EntryFooterProps) {
-  const { reflection, isWaiting, isFlagged, requestReflection } = reflectionState;
+  const { reflection, isWaiting, isFlagged, isTextReplaced, requestReflection } = reflectionState;
   const isOnline = useIsOnline();
   const length = useStore(editorStore, (state) => state.length);
   const wasDeletedElsewhere = useStore(editorStore, (state) => state.wasDeletedElsewhere);
@@ -52,6 +52,9 @@ export function EntryFooter({ editorStore, reflectionState }: EntryFooterProps) 
   return (
     <>
       {limitCaption}
+      {isTextReplaced && (
+        <Notice message="Changed on another device. Open it again to see the latest version." />
+      )}
       <Button
         label={reflection ? 'Reflect again' : 'Reflect'}
         icon={Feather}

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { SaveStatus } from '../../components/SaveStatus';
 import { UnsavedTextDialog } from '../../components/UnsavedTextDialog';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useAutosaveLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { EditorStore } from './editorStore';
 
 /** Shows whether the text is saved, and asks before the member leaves text that is not. */
@@ -11,14 +11,15 @@ export function EntrySaveStatus({ editorStore }: { editorStore: EditorStore }) {
   const status = useStore(editorStore, (state) =>
     state.length === 'blank' ? 'idle' : state.saveStatus,
   );
-  const leaveGuard = useLeaveGuard(status === 'failed');
+  const flush = () => editorStore.getState().flush();
+  const leaveGuard = useAutosaveLeaveGuard({ status, flush });
 
   return (
     <>
       <SaveStatus
         status={status}
         savedLabel={length === 'overLimit' ? 'Saved on this phone' : 'Saved'}
-        onRetry={() => void editorStore.getState().flush()}
+        onRetry={() => void flush()}
       />
       <UnsavedTextDialog {...leaveGuard} />
     </>

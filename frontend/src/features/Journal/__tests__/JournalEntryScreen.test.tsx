@@ -191,6 +191,18 @@ describe('a change from another device', () => {
     expect(getEditor()).toHaveDisplayValue('Plan rent');
   });
 
+  test('stops Reflect from reading text that is not on screen', async () => {
+    const app = await renderEntry();
+    await saveText('Plan rent');
+    await app.syncNow();
+    await app.receiveRows([buildEntry({ text: 'Plan trip' })]);
+
+    await pressButton(app, 'Reflect');
+
+    expect(screen.getByText(/Changed on another device/)).toBeOnTheScreen();
+    expect(app.api.listRequestBodies('/reflect')).toEqual([]);
+  });
+
   test('leaves deleted text on screen, with a notice', async () => {
     const { receiveRows } = await renderEntry();
 
