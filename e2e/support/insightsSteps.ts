@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Account } from './account';
+import { subscribeAccount } from './pathSteps';
 
 export async function openInsights(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Insights' }).click();
@@ -9,6 +10,6 @@ export async function openInsights(page: Page): Promise<void> {
 
 /** Gives account a year's subscription and AI consent, without the screens that ask for them. */
 export async function enableLetters(account: Account): Promise<void> {
-  await account.api.POST('/subscription', { body: { receipt: 'sandbox:yearly:now' } });
+  await subscribeAccount(account);
   await account.api.PATCH('/account', { body: { aiConsent: true } });
 }

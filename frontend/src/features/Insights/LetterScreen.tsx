@@ -7,7 +7,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
 import { useRow } from '../../hooks/useRows';
-import { LetterSheet } from './LetterSheet';
+import { LetterContent } from './LetterContent';
 import { RootLevelList } from './RootLevelList';
 
 export function LetterScreen() {
@@ -28,7 +28,7 @@ export function LetterScreen() {
       )}
       {letter && (
         <Entrance>
-          <LetterSheet letter={letter} />
+          <LetterContent letter={letter} />
           <ReportThisLink
             onPress={() => {
               navigation.navigate('ContentReport', { entity: 'weeklyLetter', entityId: letterId });

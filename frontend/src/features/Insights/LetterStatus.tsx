@@ -19,7 +19,11 @@ function PendingLetterCard() {
     <LetterNoticeCard
       icon={Feather}
       title="Wren is writing your letter"
-      message={isOnline ? 'It will appear here.' : 'It will be here when you are back online.'}
+      message={
+        isOnline
+          ? "You can leave this screen. It will be here when it's ready."
+          : 'It will be here when you are back online.'
+      }
     >
       {isOnline && <TypingIndicator />}
     </LetterNoticeCard>
@@ -38,7 +42,7 @@ function LockedLettersCard({ onUnlock }: { onUnlock: () => void }) {
   );
 }
 
-/** What stands in for last week's letter while there is none to read. */
+/** The state of last week's letter; renders nothing once a subscriber can read it. */
 export function LetterStatus() {
   const navigation = useAppNavigation();
   const isSubscribed = useIsSubscribed();

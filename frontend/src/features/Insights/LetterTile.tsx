@@ -7,6 +7,23 @@ import { NO_LETTER_MESSAGE } from '../../domain/letters';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLatestRow } from '../../hooks/useRows';
 import { useIsSubscribed } from '../../hooks/useUser';
+import { useHasActivityThisWeek } from './useHasActivityThisWeek';
+
+function FirstLetterTile() {
+  const navigation = useAppNavigation();
+  const hasActivity = useHasActivityThisWeek();
+
+  return (
+    <Tile
+      icon={Mail}
+      title="Weekly letter"
+      message={hasActivity ? 'Your first one comes on Monday.' : NO_LETTER_MESSAGE}
+      onPress={() => {
+        navigation.navigate('Insights');
+      }}
+    />
+  );
+}
 
 export function LetterTile() {
   const navigation = useAppNavigation();
@@ -26,14 +43,14 @@ export function LetterTile() {
       />
     );
   }
+  if (isSubscribed) return <FirstLetterTile />;
   return (
     <Tile
-      icon={isSubscribed ? Mail : Lock}
+      icon={Lock}
       title="Weekly letter"
-      message={isSubscribed ? NO_LETTER_MESSAGE : 'Every Monday, with a subscription.'}
+      message="Every Monday, with a subscription."
       onPress={() => {
-        if (isSubscribed) navigation.navigate('Insights');
-        else navigation.navigate('Paywall', { reason: 'letters' });
+        navigation.navigate('Paywall', { reason: 'letters' });
       }}
     />
   );

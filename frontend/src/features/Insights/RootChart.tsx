@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts';
+import { CurveType, LineChart } from 'react-native-gifted-charts';
 
 import { Row } from '../../components/Row';
 import { SPACING } from '../../design/tokens';
@@ -48,6 +48,9 @@ export function RootChart({ points, highlightedRoot }: RootChartProps) {
             // The library keeps point positions in state and does not always recompute them.
             key={`${columnWidth} ${highlightedRoot} ${points[0]?.id ?? ''}`}
             dataSet={dataSet}
+            curved
+            // The default cubic curve overshoots, which would draw a level that was never reached.
+            curveType={CurveType.QUADRATIC}
             width={plotWidth}
             height={PLOT_HEIGHT}
             spacing={columnWidth}

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Entrance } from '../../components/Entrance';
 import { IconButton } from '../../components/IconButton';
 import { SectionHeader } from '../../components/SectionHeader';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../design/tokens';
 import { ChartKey } from './ChartKey';
@@ -17,10 +18,35 @@ import { RootLevelList } from './RootLevelList';
 import { RootTable } from './RootTable';
 import type { RootHistory } from './useRootHistory';
 
-export function RootHistoryCard({ history }: { history: RootHistory }) {
+function ChartView({ history }: { history: RootHistory }) {
   const { points, highlightedRoot, highlightRoot } = history;
-  const [isTable, setIsTable] = useState(false);
+
+  return (
+    <>
+      <RootChart points={points} highlightedRoot={highlightedRoot} />
+      {points.length > 1 && <ChartKey root={highlightedRoot} />}
+      <HistoryPager history={history} />
+      <RootLegend highlightedRoot={highlightedRoot} onSelect={highlightRoot} />
+    </>
+  );
+}
+
+function TableView({ history }: { history: RootHistory }) {
+  const { points, highlightedRoot, highlightRoot } = history;
   const onlyPoint = points.length === 1 ? points[0] : undefined;
+  if (onlyPoint) return <RootLevelList levels={onlyPoint.levels} />;
+
+  return (
+    <>
+      <RootLegend highlightedRoot={highlightedRoot} onSelect={highlightRoot} />
+      <RootTable points={points} root={highlightedRoot} />
+      <HistoryPager history={history} />
+    </>
+  );
+}
+
+export function RootHistoryCard({ history }: { history: RootHistory }) {
+  const [isTable, setIsTable] = useState(false);
 
   return (
     <Card style={styles.card}>
@@ -38,15 +64,10 @@ export function RootHistoryCard({ history }: { history: RootHistory }) {
         }
       />
       <Entrance key={String(isTable)}>
-        {!isTable && <RootChart points={points} highlightedRoot={highlightedRoot} />}
-        {isTable && onlyPoint && <RootLevelList levels={onlyPoint.levels} />}
-        {isTable && !onlyPoint && <RootTable points={points} root={highlightedRoot} />}
+        <Stack gap="sm">
+          {isTable ? <TableView history={history} /> : <ChartView history={history} />}
+        </Stack>
       </Entrance>
-      {!isTable && !onlyPoint && <ChartKey root={highlightedRoot} />}
-      <HistoryPager history={history} />
-      {!(isTable && onlyPoint) && (
-        <RootLegend highlightedRoot={highlightedRoot} onSelect={highlightRoot} />
-      )}
       <Text variant="caption" color="textMuted">
         Assessments set your levels. Five tasks in one root lift it a step in that week&apos;s
         letter.

@@ -9,8 +9,8 @@ import { type Root, type RootLevels, ROOTS } from '../../domain/roots';
 type DataSet = NonNullable<ComponentProps<typeof LineChart>['dataSet']>[number];
 type Colors = Record<ColorToken, string>;
 
-const LEVELS_PER_OFFSET = 0.1;
-const DIMMED_ALPHA = '8C';
+const LEVELS_PER_OFFSET = 0.14;
+const DIMMED_ALPHA = 'B3';
 
 /** One line per root, drawn so that the highlighted one is on top. */
 export function buildLineDataSets(

@@ -9,7 +9,7 @@ import { formatWeekRange, splitParagraphs } from '../../domain/letters';
 import { useToday } from '../../hooks/useDeviceState';
 import { useUser } from '../../hooks/useUser';
 
-export function LetterSheet({ letter }: { letter: StoredRow<'weeklyLetter'> }) {
+export function LetterContent({ letter }: { letter: StoredRow<'weeklyLetter'> }) {
   const today = useToday();
   const displayName = useUser()?.displayName;
 

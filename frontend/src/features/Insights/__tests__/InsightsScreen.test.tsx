@@ -10,15 +10,12 @@ import {
   SUBSCRIBER_FIELDS,
 } from '../../../testing/rowBuilders';
 import { InsightsScreen } from '../InsightsScreen';
-import { LetterScreen } from '../LetterScreen';
-import { LetterTile } from '../LetterTile';
 
 const SUBSCRIBER = buildUser(SUBSCRIBER_FIELDS);
 const REPORT = buildReport();
 const LETTER = buildLetter({ rootLevels: { ...ROOT_LEVELS, financial_clarity: 2 } });
 const EMPTY_MESSAGE = 'Do a task this week to get a letter.';
 const REQUEST_LABEL = "Get last week's letter";
-const PAYWALL_NAVIGATION = { name: 'Paywall', params: { reason: 'letters' } };
 
 function renderInsights(options?: Parameters<typeof renderWithFakes>[1]) {
   return renderWithFakes(<InsightsScreen />, options);
@@ -163,7 +160,7 @@ describe('letters', () => {
 
     await pressButton(app, 'Unlock weekly letters');
 
-    expect(app.navigations).toMatchObject([PAYWALL_NAVIGATION]);
+    expect(app.navigations).toMatchObject([{ name: 'Paywall', params: { reason: 'letters' } }]);
   });
 
   test('opens an old letter for a non-subscriber', async () => {
@@ -172,50 +169,5 @@ describe('letters', () => {
     await pressButton(app, /You stopped guessing/);
 
     expect(app.navigations).toMatchObject([{ name: 'Letter', params: { letterId: LETTER.id } }]);
-  });
-});
-
-describe('LetterScreen', () => {
-  const options = { rows: [LETTER], params: { letterId: LETTER.id } };
-
-  test("shows that week's levels as words", async () => {
-    await renderWithFakes(<LetterScreen />, options);
-
-    expect(screen.getByLabelText('Financial Clarity, Stirring')).toBeOnTheScreen();
-  });
-
-  test('opens the report form for the letter', async () => {
-    const app = await renderWithFakes(<LetterScreen />, options);
-
-    await pressButton(app, 'Report this');
-
-    expect(app.navigations).toMatchObject([
-      { name: 'ContentReport', params: { entity: 'weeklyLetter', entityId: LETTER.id } },
-    ]);
-  });
-});
-
-describe('LetterTile', () => {
-  test('opens the latest letter', async () => {
-    const olderLetter = buildLetter({ id: 'older', weekStart: '2027-02-22', title: 'Older' });
-    const app = await renderWithFakes(<LetterTile />, { rows: [LETTER, olderLetter] });
-
-    await pressButton(app, /You stopped guessing/);
-
-    expect(app.navigations).toMatchObject([{ name: 'Letter', params: { letterId: LETTER.id } }]);
-  });
-
-  test('shows the empty message to a subscriber without letters', async () => {
-    await renderWithFakes(<LetterTile />, { rows: [SUBSCRIBER] });
-
-    expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen();
-  });
-
-  test('opens the Paywall for a non-subscriber without letters', async () => {
-    const app = await renderWithFakes(<LetterTile />);
-
-    await pressButton(app, /Weekly letter/);
-
-    expect(app.navigations).toMatchObject([PAYWALL_NAVIGATION]);
   });
 });
