@@ -1,4 +1,5 @@
 import type { Account } from '../support/account';
+import { subscribeAccount } from '../support/pathSteps';
 import { configureBilling, openLockedDay } from '../support/paywallSteps';
 import { expect, test } from '../support/screenshotFixtures';
 
@@ -65,7 +66,7 @@ test('offline', async ({ page, device, capture }) => {
 
 test('subscribed on another device', async ({ page, capture }) => {
   await openLockedDay(page, 4);
-  await account.api.POST('/subscription', { body: { receipt: 'sandbox:yearly:now' } });
+  await subscribeAccount(account);
   await expect(page.getByRole('heading', { name: "You're subscribed" })).toBeVisible();
   await capture('paywall-subscribed');
 });

@@ -4,15 +4,14 @@ import { Button } from '../../components/Button';
 import { RootScene } from '../../components/RootScene';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { useIsCompactWindow } from '../../design/useIsCompactWindow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsOnline } from '../../hooks/useDeviceState';
 import { useIsSubscribed } from '../../hooks/useUser';
 import { BenefitList } from './BenefitList';
 import { PaywallLinks } from './PaywallLinks';
 import { PlanList } from './PlanList';
 import { PurchaseActions } from './PurchaseActions';
-import { PurchaseStatus } from './PurchaseStatus';
 import { SubscriptionSummary } from './SubscriptionSummary';
 import { usePaywallTitle } from './usePaywallTitle';
 import { usePlans } from './usePlans';
@@ -28,7 +27,6 @@ export function PaywallScreen() {
   const title = usePaywallTitle();
   const selection = usePlans();
   const purchase = usePurchase();
-  const isOnline = useIsOnline();
   const isSubscribed = useIsSubscribed() === true && !purchase.activeOperation;
   // A compact window gives the illustration's space to the plans, and lists them first.
   const isCompact = useIsCompactWindow();
@@ -40,13 +38,7 @@ export function PaywallScreen() {
       <PaywallLinks />
     </Stack>
   ) : (
-    <Stack gap="sm">
-      <PurchaseStatus notice={purchase.notice} />
-      <Stack gap="none">
-        <PurchaseActions plan={selection.selectedPlan} purchase={purchase} />
-        <PaywallLinks onRestore={isOnline ? purchase.restorePurchase : undefined} />
-      </Stack>
-    </Stack>
+    <PurchaseActions plan={selection.selectedPlan} purchase={purchase} />
   );
 
   return (
@@ -61,6 +53,12 @@ export function PaywallScreen() {
       {!isCompact && <BenefitList />}
       {isSubscribed ? <SubscriptionSummary /> : <PlanList selection={selection} />}
       {isCompact && <BenefitList />}
+      {!isSubscribed && selection.selectedPlan && (
+        <Text variant="caption" color="textMuted" align="center">
+          Charged to your store account. Cancel in the store at least a day before it renews, and
+          keep access until the period ends.
+        </Text>
+      )}
       {!hasStickyFooter && actions}
     </Screen>
   );

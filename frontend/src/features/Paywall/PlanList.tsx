@@ -2,7 +2,6 @@ import { Notice } from '../../components/Notice';
 import { RadioRow } from '../../components/RadioRow';
 import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { useIsOnline } from '../../hooks/useDeviceState';
 import { BILLING_PERIOD_LABELS } from './paywallContent';
 import type { PlanSelection } from './usePlans';
@@ -22,26 +21,20 @@ export function PlanList({ selection }: { selection: PlanSelection }) {
     );
   }
   return (
-    <Stack>
-      <Stack role="radiogroup" aria-label="Plans">
-        {plans.map((plan) => (
-          <RadioRow
-            key={plan.id}
-            variant="card"
-            label={plan.title}
-            subtitle={BILLING_PERIOD_LABELS[plan.period]}
-            value={plan.localizedPrice}
-            isSelected={plan === selectedPlan}
-            onSelect={() => {
-              selectPlan(plan.id);
-            }}
-          />
-        ))}
-      </Stack>
-      <Text variant="caption" color="textMuted" align="center">
-        Charged to your store account. Cancel in the store at least a day before it renews, and keep
-        access until the period ends.
-      </Text>
+    <Stack role="radiogroup" aria-label="Plans">
+      {plans.map((plan) => (
+        <RadioRow
+          key={plan.id}
+          variant="card"
+          label={plan.title}
+          subtitle={BILLING_PERIOD_LABELS[plan.period]}
+          value={plan.localizedPrice}
+          isSelected={plan === selectedPlan}
+          onSelect={() => {
+            selectPlan(plan.id);
+          }}
+        />
+      ))}
     </Stack>
   );
 }

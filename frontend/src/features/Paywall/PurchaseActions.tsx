@@ -1,8 +1,11 @@
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useIsOnline } from '../../hooks/useDeviceState';
 import type { Plan } from '../../platform/billing';
+import { PURCHASE_NOTICES } from './paywallContent';
+import { PaywallLinks } from './PaywallLinks';
 import type { Purchase } from './usePurchase';
 
 interface PurchaseActionsProps {
@@ -10,7 +13,7 @@ interface PurchaseActionsProps {
   purchase: Purchase;
 }
 
-export function PurchaseActions({ plan, purchase }: PurchaseActionsProps) {
+function SubscribeButton({ plan, purchase }: PurchaseActionsProps) {
   const { activeOperation, purchasePlan, resubmitReceipt } = purchase;
   const isOnline = useIsOnline();
 
@@ -35,6 +38,23 @@ export function PurchaseActions({ plan, purchase }: PurchaseActionsProps) {
           if (plan) purchasePlan(plan.id);
         }}
       />
+    </Stack>
+  );
+}
+
+export function PurchaseActions({ plan, purchase }: PurchaseActionsProps) {
+  const isOnline = useIsOnline();
+
+  return (
+    <Stack gap="sm">
+      {!isOnline && (
+        <Notice variant="offline" message="You're offline. Connect to subscribe or restore." />
+      )}
+      {isOnline && purchase.notice && <Notice {...PURCHASE_NOTICES[purchase.notice]} />}
+      <Stack gap="none">
+        <SubscribeButton plan={plan} purchase={purchase} />
+        <PaywallLinks onRestore={isOnline ? purchase.restorePurchase : undefined} />
+      </Stack>
     </Stack>
   );
 }
