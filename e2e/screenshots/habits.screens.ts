@@ -13,6 +13,7 @@ test('habits', async ({ page, device, createAccount, capture }) => {
   });
   await device.start(account);
   await page.getByRole('checkbox').first().click();
+  await expect(page.getByText(/^1 of \d+$/)).toBeVisible();
   await page.getByRole('button', { name: 'New assessment' }).scrollIntoViewIfNeeded();
   await capture('habits-home');
 
@@ -40,6 +41,15 @@ test('habits', async ({ page, device, createAccount, capture }) => {
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByRole('button', { name: 'Discard' })).toBeVisible();
   await capture('habits-discard');
+});
+
+test('Home without habits', async ({ page, device, createAccount, capture }) => {
+  const account = await createAccount('free_day_4');
+  const [habit] = await account.fetchRows('habit');
+  await account.upsertRow('habit', { archived: true }, habit?.id);
+  await device.start(account);
+  await page.getByRole('button', { name: /^Add a habit/ }).scrollIntoViewIfNeeded();
+  await capture('habits-home-empty');
 });
 
 test('first habit without permission', async ({ page, device, createAccount, capture }) => {

@@ -33,7 +33,7 @@ export function HabitCard({ habit, onEdit, onOpenHistory }: HabitCardProps) {
 
   return (
     <Card style={styles.card}>
-      <Row gap="xs">
+      <Row gap="none">
         <Checkbox {...tick} isLabelHidden label={habit.name} />
         <Row gap="none" isFlexible isWrapping>
           <Touchable
@@ -60,7 +60,7 @@ export function HabitCard({ habit, onEdit, onOpenHistory }: HabitCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.md, paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
+  card: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.sm },
   labels: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
-  history: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: SPACING.md },
+  history: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: SPACING.sm },
 });

@@ -40,13 +40,7 @@ function DayCheckbox({ habit, date }: { habit: Row<'habit'>; date: CalendarDate 
     <Checkbox
       {...tick}
       label={formatRelativeDate(date, today)}
-      trailing={
-        !isHabitDue(habit, date) && (
-          <Text variant="caption" color="textMuted">
-            Day off
-          </Text>
-        )
-      }
+      subtitle={isHabitDue(habit, date) ? undefined : 'Day off'}
     />
   );
 }

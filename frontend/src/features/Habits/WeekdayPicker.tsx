@@ -8,7 +8,7 @@ import { createStyles } from '../../design/createStyles';
 import { MIN_TARGET_SIZE, RADIUS, SCREEN_GUTTER, SPACING } from '../../design/tokens';
 import { formatWeekdays, toggleWeekday, WEEKDAYS } from '../../domain/habits';
 
-const COMPACT_CIRCLE_SIZE = 36;
+const COMPACT_CIRCLE_SIZE = 40;
 const MIN_ROW_WIDTH = WEEKDAYS.length * MIN_TARGET_SIZE;
 
 interface WeekdayPickerProps {
@@ -20,8 +20,8 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ weekdays, error, onChange }: WeekdayPickerProps) {
   const styles = useStyles();
   const contentWidth = useWindowDimensions().width - 2 * SCREEN_GUTTER;
-  // On a narrow phone the targets extend into the gutters, and the circles shrink inside them.
-  const marginHorizontal = Math.min((contentWidth - MIN_ROW_WIDTH) / 2, 0);
+  // Where seven touch targets do not fit, the weekend moves to a second row.
+  const rowStyle = contentWidth < MIN_ROW_WIDTH ? styles.wrappingRow : styles.row;
   const circleSize =
     contentWidth < MIN_ROW_WIDTH + SPACING.xxl ? COMPACT_CIRCLE_SIZE : MIN_TARGET_SIZE;
 
@@ -33,7 +33,7 @@ export function WeekdayPicker({ weekdays, error, onChange }: WeekdayPickerProps)
           {formatWeekdays(weekdays)}
         </Text>
       </View>
-      <View role="group" aria-label="Days" style={[styles.row, { marginHorizontal }]}>
+      <View role="group" aria-label="Days" style={rowStyle}>
         {WEEKDAYS.map(({ value, name }) => {
           const isSelected = weekdays.includes(value);
           return (
@@ -67,6 +67,7 @@ export function WeekdayPicker({ weekdays, error, onChange }: WeekdayPickerProps)
 
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   target: { alignItems: 'center', justifyContent: 'center' },
   circle: {
     alignItems: 'center',

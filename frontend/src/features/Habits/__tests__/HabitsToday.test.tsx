@@ -18,14 +18,33 @@ test('renders nothing when no active habit is due today', async () => {
   expect(screen.queryByText('Habits today')).not.toBeOnTheScreen();
 });
 
-test('a tick checks the habit, counts it and plays a haptic', async () => {
-  const { user, services } = await renderWithFakes(<HabitsToday />, { rows: [WALK, READ] });
+test('a first habit can be added from Home', async () => {
+  const { user } = await renderWithFakes(<HabitsToday />);
+  await user.press(screen.getByRole('button', { name: /^Add a habit/ }));
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Walk');
+
+  await user.press(screen.getByRole('button', { name: 'Save habit' }));
+  await waitForIdle();
+
+  expect(getCheckbox('Walk')).toBeOnTheScreen();
+});
+
+test('a tick checks the habit and counts it', async () => {
+  const { user } = await renderWithFakes(<HabitsToday />, { rows: [WALK, READ] });
 
   await user.press(getCheckbox('Walk'));
   await waitForIdle();
 
   expect(getCheckbox('Walk')).toBeChecked();
   expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+});
+
+test('a tick plays a haptic', async () => {
+  const { user, services } = await renderWithFakes(<HabitsToday />, { rows: [WALK] });
+
+  await user.press(getCheckbox('Walk'));
+  await waitForIdle();
+
   expect(services.haptics.playedEffects).toEqual(['selection']);
 });
 
