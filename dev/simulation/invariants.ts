@@ -46,8 +46,10 @@ function checkNoLockedTextIsSent({ tasks }: ServerState): void {
   assert.deepEqual(leakedTasks, [], 'A free member received locked task text');
 }
 
-function readAllRows({ database }: SimulatedDevice) {
-  return database.orm.select().from(rows).orderBy(rows.entity, rows.id);
+async function readAllRows({ database }: SimulatedDevice) {
+  const storedRows = await database.orm.select().from(rows).orderBy(rows.entity, rows.id);
+  // A tombstone's lastUpdatedAt depends on which revision its device held.
+  return storedRows.map((row) => ({ ...row, lastUpdatedAt: null }));
 }
 
 /** serverCopy is a new device that has pulled everything and changed nothing. */

@@ -90,6 +90,7 @@ export function upsertRows(orm: Orm, storedRows: StoredRow[]): Write[] {
           groupKey: sql`excluded.group_key`,
           sortKey: sql`excluded.sort_key`,
           searchText: sql`excluded.search_text`,
+          lastUpdatedAt: sql`coalesce(excluded.last_updated_at, ${rows.lastUpdatedAt})`,
           isUnconfirmed: sql`excluded.is_unconfirmed`,
         },
       }),

@@ -13,6 +13,8 @@ export const rows = sqliteTable(
     groupKey: text('group_key'),
     sortKey: text('sort_key'),
     searchText: text('search_text'),
+    /** The row's updatedAt. A tombstone keeps it, to identify the revision that was deleted. */
+    lastUpdatedAt: text('last_updated_at'),
     /** True from a sync epoch change until the restored server returns the row. */
     isUnconfirmed: integer('is_unconfirmed', { mode: 'boolean' }).notNull(),
   },

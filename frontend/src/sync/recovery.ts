@@ -68,9 +68,27 @@ function buildItem(
   };
 }
 
+function isCompleted(fields: object | null): boolean {
+  return Boolean((fields as FieldValues | null)?.completedAt);
+}
+
+/** When it cannot tell a lost change from an outdated copy, it favours keeping the text. */
+function hasLostChange(row: StoredRow, rules: AnyWriteRules, serverFields: object | null): boolean {
+  const hasLostText = !getText(serverFields, rules).includes(getText(row.fields, rules));
+  if (serverFields === null) return hasLostText;
+
+  const serverUpdatedAt = getUpdatedAt(serverFields) ?? '';
+  if (row.fields === null) {
+    // Any revision but the deleted one can hold text that the member has not seen.
+    return rules.textFieldName === undefined || row.lastUpdatedAt === serverUpdatedAt;
+  }
+  const hasLostCompletion = isCompleted(row.fields) && !isCompleted(serverFields);
+  return hasLostText || hasLostCompletion || (getUpdatedAt(row.fields) ?? '') > serverUpdatedAt;
+}
+
 /**
- * After the server was restored from a backup: returns the item that repeats this device's edit
- * or deletion of storedRow, or null when serverFields is as recent and holds the device's text.
+ * After the server was restored from a backup: returns the item that repeats this device's edit or
+ * deletion of storedRow, or null when there is none to repeat.
  */
 export function buildRecoveryItem(
   context: SyncContext,
@@ -78,13 +96,8 @@ export function buildRecoveryItem(
   serverFields: object | null,
 ): NewQueuedItem | null {
   const rules = getWriteRules(storedRow.entity);
-  if (!rules || serverFields === null) return null;
-
-  const isDeleted = storedRow.fields === null;
-  const isNewer = (getUpdatedAt(storedRow.fields) ?? '') > (getUpdatedAt(serverFields) ?? '');
-  const hasLostText = !getText(serverFields, rules).includes(getText(storedRow.fields, rules));
-  if (!isDeleted && !isNewer && !hasLostText) return null;
-  return buildItem(context, storedRow, rules, serverFields as FieldValues);
+  if (!rules || !hasLostChange(storedRow, rules, serverFields)) return null;
+  return buildItem(context, storedRow, rules, { ...serverFields });
 }
 
 /** Saves a lost task's note as a journal entry. With the task's id, two devices create one entry. */

@@ -1,6 +1,7 @@
 import type { Entity, Fields } from '../api/types';
 import { normalizeForSearch } from '../domain/text';
 import type { RowKey, StoredRow } from '../storage/rowQueries';
+import { getUpdatedAt } from './applyItem';
 
 type RowIndex = Partial<Pick<StoredRow, 'groupKey' | 'sortKey' | 'searchText'>>;
 
@@ -47,6 +48,7 @@ export function buildStoredRow(key: RowKey, version: number, fields: object | nu
     groupKey: null,
     sortKey: null,
     searchText: null,
+    lastUpdatedAt: getUpdatedAt(fields) ?? null,
     isUnconfirmed: false,
     ...(fields && indexer?.(fields)),
   };

@@ -42,12 +42,9 @@ export async function planServerRows(
     const items: NewQueuedItem[] = unansweredItems.filter(
       (item) => item.entityId === serverRow.id && item.entity === serverRow.entity,
     );
-    // A queued deletion carries the text that the member saw, which a recovery item cannot know.
-    const hasQueuedDeletion = items.some((item) => item.op === 'delete');
-    const recoveryItem =
-      storedRow?.isUnconfirmed && !hasQueuedDeletion
-        ? buildRecoveryItem(context, storedRow, serverRow.fields)
-        : null;
+    const recoveryItem = storedRow?.isUnconfirmed
+      ? buildRecoveryItem(context, storedRow, serverRow.fields)
+      : null;
     if (recoveryItem) {
       items.push(recoveryItem);
       recoveryItems.push(recoveryItem);

@@ -10,6 +10,7 @@ const ROW = {
   groupKey: null,
   sortKey: null,
   searchText: null,
+  lastUpdatedAt: null,
   isUnconfirmed: false,
 };
 

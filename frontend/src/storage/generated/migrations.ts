@@ -9,5 +9,8 @@ export const MIGRATIONS: string[][] = [
     "CREATE TABLE `sync_items` (\n\t`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,\n\t`id` text NOT NULL,\n\t`entity` text NOT NULL,\n\t`entity_id` text NOT NULL,\n\t`op` text NOT NULL,\n\t`fields` text NOT NULL,\n\t`base_text` text,\n\t`updated_at` text NOT NULL,\n\t`queued_at` text NOT NULL,\n\t`editor_id` text,\n\t`is_sent` integer DEFAULT false NOT NULL,\n\t`attempts` integer DEFAULT 0 NOT NULL,\n\t`rejection_code` text\n);",
     "CREATE UNIQUE INDEX `sync_items_id_unique` ON `sync_items` (`id`);",
     "CREATE INDEX `sync_items_by_entity_id` ON `sync_items` (`entity_id`);"
+  ],
+  [
+    "ALTER TABLE `rows` ADD `last_updated_at` text;"
   ]
 ];

@@ -24,6 +24,13 @@ async function interruptRecovery(context: SyncContext): Promise<void> {
   await synchronize({ ...context, api: { ...context.api, pullChanges } }).catch(() => undefined);
 }
 
+async function createDeviceWithDeletedEntry() {
+  const device = await createSyncDevice([buildEntry()]);
+  await saveChange(device.context, { entity: 'journalEntry', id: 'entry-1', fields: null });
+  await synchronize(device.context);
+  return device;
+}
+
 describe('after a restore from backup', () => {
   test('returns an entry that the server lacks', async () => {
     const { context, server } = await createSyncDevice([buildEntry({ text: 'After the backup' })]);
@@ -45,7 +52,7 @@ describe('after a restore from backup', () => {
   });
 
   test('repeats a deletion that the server lost', async () => {
-    const { context, server } = await createSyncDevice([{ ...buildEntry(), fields: null }]);
+    const { context, server } = await createDeviceWithDeletedEntry();
     server.restoreBackup([buildEntry()]);
 
     await synchronize(context);
@@ -137,6 +144,26 @@ describe('an entry that another device changed after the restore', () => {
     ]);
   });
 
+  test('survives a deletion that the server lost', async () => {
+    const { context, server } = await createDeviceWithDeletedEntry();
+    server.restoreBackup([buildEntry({ text: 'Plan trip', updatedAt: LATER_TIME })]);
+
+    await synchronize(context);
+
+    expect(server.listRows('journalEntry')).toMatchObject([{ text: 'Plan trip' }]);
+  });
+
+  test('is sent when the other device deleted it', async () => {
+    const { context, server } = await createSyncDevice([buildEntry({ text: 'Plan rent' })]);
+    server.restoreBackup([{ ...buildEntry(), fields: null }]);
+
+    await synchronize(context);
+
+    expect(server.listRequestBodies('/sync')).toMatchObject([
+      { items: [{ fields: { text: 'Plan rent' }, baseText: null }] },
+    ]);
+  });
+
   test('keeps the baseText of a queued deletion', async () => {
     const { context, server } = await createSyncDevice([buildEntry({ text: 'Plan' })]);
     server.restoreBackup([buildEntry({ text: 'Plan trip', updatedAt: LATER_TIME })]);
@@ -162,6 +189,18 @@ describe('an entry that another device changed after the restore', () => {
 
     expect(server.listRequestBodies('/sync')).toEqual([]);
   });
+});
+
+test('repeats a lost completion of a task that another device changed later', async () => {
+  const completion = { completedAt: EARLIER_TIME, completedOn: '2027-03-08' };
+  const { context, server } = await createSyncDevice([
+    buildTask({ ...completion, updatedAt: EARLIER_TIME }),
+  ]);
+  server.restoreBackup([buildTask({ ...SKIP, updatedAt: LATER_TIME })]);
+
+  await synchronize(context);
+
+  expect(server.listRows('dayTask')).toMatchObject([completion]);
 });
 
 test('returns the note of a task that the backup lacks as a journal entry', async () => {

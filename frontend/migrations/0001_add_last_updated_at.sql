@@ -1,0 +1,1 @@
+ALTER TABLE `rows` ADD `last_updated_at` text;
