@@ -1,9 +1,20 @@
+import type { Page } from '@playwright/test';
+
 import { setModelMode } from '../../dev/stack/controls';
 import { getEditor, leaveEntry, openEntry, openJournal, startEntry } from '../support/journalSteps';
 import { expect, test } from '../support/screenshotFixtures';
 
 const ENTRY_TEXT =
   'Opened two of the letters tonight. One was only a statement. The other was the gas bill, and it was less than I had been picturing.';
+
+/** In the browser, SQLite runs in a web worker. */
+async function failDatabaseRequests(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    Worker.prototype.postMessage = () => {
+      throw new Error('database or disk is full');
+    };
+  });
+}
 
 test('empty journal and new entry', async ({ page, device, startSignedIn, capture }) => {
   await startSignedIn('free_day_4');
@@ -18,6 +29,21 @@ test('empty journal and new entry', async ({ page, device, startSignedIn, captur
   await getEditor(page).fill(ENTRY_TEXT);
   await page.getByRole('button', { name: 'Delete entry' }).click();
   await capture('journal-entry-delete');
+});
+
+test('failed write', async ({ page, startSignedIn, capture }) => {
+  await startSignedIn('free_day_4');
+  await openJournal(page);
+  await startEntry(page, 'Opened two');
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await failDatabaseRequests(page);
+  await getEditor(page).fill(ENTRY_TEXT);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('journal-entry-save-failed');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Keep writing' })).toBeVisible();
+  await capture('journal-entry-unsaved');
 });
 
 test('journal list and search', async ({ page, startSignedIn, capture }) => {
