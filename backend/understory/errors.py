@@ -14,6 +14,7 @@ class ErrorCode(StrEnum):
     METHOD_NOT_ALLOWED = "method_not_allowed"
     AI_CONSENT_REQUIRED = "ai_consent_required"
     REPORT_OUTDATED = "report_outdated"
+    SYNC_EPOCH_CHANGED = "sync_epoch_changed"
     ACCOUNT_DELETED = "account_deleted"
     PAYLOAD_TOO_LARGE = "payload_too_large"
     VALIDATION_FAILED = "validation_failed"
@@ -33,6 +34,7 @@ STATUS_BY_CODE = {
     ErrorCode.METHOD_NOT_ALLOWED: HTTPStatus.METHOD_NOT_ALLOWED,
     ErrorCode.AI_CONSENT_REQUIRED: HTTPStatus.CONFLICT,
     ErrorCode.REPORT_OUTDATED: HTTPStatus.CONFLICT,
+    ErrorCode.SYNC_EPOCH_CHANGED: HTTPStatus.CONFLICT,
     ErrorCode.ACCOUNT_DELETED: HTTPStatus.GONE,
     ErrorCode.PAYLOAD_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
     ErrorCode.VALIDATION_FAILED: HTTPStatus.UNPROCESSABLE_ENTITY,

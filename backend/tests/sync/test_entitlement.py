@@ -54,6 +54,17 @@ def test_offline_completion_is_accepted_after_expiry(subscriber_device, subscrib
     assert subscriber_device.push_item(build_completion_item(task.id))["status"] == "applied"
 
 
+def test_backdated_completion_on_a_path_created_after_expiry_is_rejected(
+    subscriber_device, subscriber, clock
+):
+    clock.advance_time(days=40)
+    task = create_day_task(subscriber, day_number=4)
+
+    result = subscriber_device.push_item(build_completion_item(task.id))
+
+    assert get_task_content(result["row"]) == {None}
+
+
 def test_goal_created_after_expiry_is_rejected(subscriber_device, clock, row_id):
     clock.advance_time(days=40)
     item = build_item("goal", row_id, {"title": "Run"}) | {"updatedAt": "2027-02-20T12:00:00.000Z"}

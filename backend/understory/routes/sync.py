@@ -20,10 +20,10 @@ def raise_body_limit() -> None:
 
 @blueprint.post("/sync")
 @require_session
-@api.validate(resp=describe_responses(200, SyncResponse, 401, 410, 413))
+@api.validate(resp=describe_responses(200, SyncResponse, 401, 409, 410, 413))
 def push_items(json: SyncRequest) -> SyncResponse:
     """Apply a batch of items in order and return one result per item."""
-    return sync_push.push_items(get_user_id(), json.items)
+    return sync_push.push_items(get_user_id(), json.items, json.sync_epoch)
 
 
 @blueprint.get("/changes")

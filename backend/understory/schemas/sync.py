@@ -60,6 +60,8 @@ class SyncRequest(RequestModel):
         list[Annotated[SyncItem, WrapValidator(_validate_item_alone)]],
         Field(max_length=MAX_BATCH_SIZE),
     ]
+    # The epoch of the device's last pull; None before its first.
+    sync_epoch: Text | None = None
 
 
 class AppliedResult(ResponseModel):

@@ -1,6 +1,7 @@
 """POST /sync: deduplicate the items, load their rows, merge, and write in bulk."""
 
 from collections.abc import Sequence
+from datetime import datetime
 
 from sqlalchemy import Text, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
@@ -9,7 +10,8 @@ from understory.domain.enums import Entity, RejectionCode
 from understory.domain.sync.merge import merge_changes
 from understory.domain.sync.model import Change, MergeContext, RowKey, RowSet
 from understory.domain.sync.rules import requires_subscription_history
-from understory.models import AppliedSyncItem, Base, SubscriptionPeriod, db
+from understory.errors import ApiError, ErrorCode
+from understory.models import AppliedSyncItem, Base, Path, SubscriptionPeriod, SyncEpoch, db
 from understory.schemas.items import SyncItem
 from understory.schemas.rows import Row
 from understory.schemas.sync import (
@@ -24,7 +26,7 @@ from understory.services.sync_storage import load_row_set, store_row_set
 from understory.services.user_transaction import UserTransaction, lock_user
 
 _APPLIED_ITEMS = Base.metadata.tables[AppliedSyncItem.__tablename__]
-_RECORD_ITEM_IDS = (
+_NEW_ITEM_IDS = (
     insert(_APPLIED_ITEMS)
     .from_select(
         ["user_id", "item_id"],
@@ -35,13 +37,22 @@ _RECORD_ITEM_IDS = (
     )
     .on_conflict_do_nothing()
     .returning(_APPLIED_ITEMS.c.item_id)
+    .cte()
+)
+# The epoch shares this statement, so that checking it costs a push no round trip.
+_RECORD_ITEM_IDS = select(
+    SyncEpoch.value, select(func.array_agg(_NEW_ITEM_IDS.c.item_id)).scalar_subquery()
 )
 
 
-def push_items(user_id: str, items: Sequence[SyncItem | InvalidItem]) -> SyncResponse:
+def push_items(
+    user_id: str, items: Sequence[SyncItem | InvalidItem], sync_epoch: str | None
+) -> SyncResponse:
     with lock_user(user_id) as transaction:
         changes = [_convert_item(item) for item in items if not isinstance(item, InvalidItem)]
-        new_changes = _record_new_changes(user_id, changes)
+        current_epoch, new_changes = _record_new_changes(user_id, changes)
+        if sync_epoch not in (None, current_epoch):
+            raise ApiError(ErrorCode.SYNC_EPOCH_CHANGED)
         row_keys = [_get_row_key(item) for item in items]
         rows = load_row_set(user_id, new_changes, filter(None, row_keys))
 
@@ -75,15 +86,16 @@ def _convert_item(item: SyncItem) -> Change:
     )
 
 
-def _record_new_changes(user_id: str, changes: list[Change]) -> list[Change]:
-    """Record the item ids and return the changes whose id was not recorded before, once each."""
+def _record_new_changes(user_id: str, changes: list[Change]) -> tuple[str, list[Change]]:
+    """Record the item ids; return the sync epoch and the changes with a new id, once each."""
     parameters = {"owner_id": user_id, "item_ids": [change.item_id for change in changes]}
-    new_item_ids = set(db.session.connection().scalars(_RECORD_ITEM_IDS, parameters))
+    epoch, recorded_ids = db.session.connection().execute(_RECORD_ITEM_IDS, parameters).one()
+    new_item_ids = set(recorded_ids or ())
     new_changes: dict[str, Change] = {}
     for change in changes:
         if change.item_id in new_item_ids:
             new_changes.setdefault(change.item_id, change)
-    return list(new_changes.values())
+    return epoch, list(new_changes.values())
 
 
 def _forget_item_ids(user_id: str, item_ids: list[str]) -> None:
@@ -106,7 +118,13 @@ def _load_context(transaction: UserTransaction, changes: list[Change]) -> MergeC
         timezone=transaction.user.timezone,
         is_subscriber=transaction.is_subscriber,
         subscription_periods=periods,
+        path_creation_times=_load_path_creation_times(transaction.user.id) if periods else {},
     )
+
+
+def _load_path_creation_times(user_id: str) -> dict[str, datetime]:
+    query = select(Path.id, Path.created_at).where(Path.user_id == user_id)
+    return {row.id: row.created_at for row in db.session.execute(query)}
 
 
 def _serialize_row(rows: RowSet, key: RowKey | None, *, is_subscriber: bool) -> Row | None:

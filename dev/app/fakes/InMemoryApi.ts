@@ -105,6 +105,11 @@ export class InMemoryApi {
     if (fault) return buildResponse({ code: fault.code, requestId: 'request-id' }, fault.status);
     if (path === '/changes') return buildResponse(this.listChanges(searchParams.get('since')), 200);
 
+    const deviceEpoch = (body as { syncEpoch?: string | null } | undefined)?.syncEpoch;
+    if (deviceEpoch && deviceEpoch !== this.syncEpoch) {
+      return buildResponse({ code: 'sync_epoch_changed', requestId: 'request-id' }, 409);
+    }
+
     const handleRequest = this.handlers[path as keyof RouteHandlers] as (body: unknown) => unknown;
     const responseBody = handleRequest(body);
     return buildResponse(responseBody, responseBody === undefined ? 204 : 200);

@@ -1,4 +1,4 @@
-import { ApiError } from '../api/apiError';
+import { ApiError, getErrorCode } from '../api/apiError';
 import type { SyncItem, SyncResponse } from '../api/types';
 import type { Orm, Write } from '../storage/accountDatabase';
 import {
@@ -11,8 +11,8 @@ import {
 } from '../storage/queueQueries';
 import { removeRow, selectRowsByKey } from '../storage/rowQueries';
 import type { SyncContext } from './context';
-import { needsRecovery } from './recovery';
 import { planServerRows } from './storeServerRows';
+import { readSyncState } from './syncState';
 
 const MAX_BATCH_ITEMS = 500;
 // At up to 3 UTF-8 bytes per UTF-16 unit, this keeps a request below the server's body limit.
@@ -69,16 +69,21 @@ async function planResults(
   ];
 }
 
-/** Returns false, without sending batch, when a recovery has to run first. */
+/**
+ * Returns false, with batch still queued, when a recovery has to run first. Before then an item could
+ * be rejected for a lost parent, and its response could replace the only copy of a lost edit.
+ */
 async function pushBatch(context: SyncContext, batch: QueuedItem[]): Promise<boolean> {
   const { api, database } = context;
   const ids = batch.map((item) => item.id);
+  const { epoch, isRecovering } = await readSyncState(database.orm);
+  if (isRecovering) return false;
   try {
-    if (await needsRecovery(context)) return false;
-    const response = await api.pushItems({ items: batch.map(buildSyncItem) });
+    const response = await api.pushItems({ items: batch.map(buildSyncItem), syncEpoch: epoch });
     await database.commit(() => planResults(context, batch, response));
     return true;
   } catch (error) {
+    if (getErrorCode(error) === 'sync_epoch_changed') return false;
     const status = error instanceof ApiError ? error.status : undefined;
     if (status === 413 && ids.length === 1) {
       // An item that no request can carry would otherwise block the items behind it.

@@ -12,20 +12,9 @@ import {
 import { getUpdatedAt } from './applyItem';
 import type { SyncContext } from './context';
 import { planChange } from './saveChange';
-import { readSyncState } from './syncState';
 import { type AnyWriteRules, getWriteRules, WRITABLE_ENTITIES } from './writableEntities';
 
 type FieldValues = Record<string, unknown>;
-
-/**
- * Asks the server whether it was restored from a backup. Until the recovery ends, a push could be
- * rejected for a lost parent, and its response could replace the only copy of a lost edit.
- */
-export async function needsRecovery({ api, database }: SyncContext): Promise<boolean> {
-  const { cursor, epoch, isRecovering } = await readSyncState(database.orm);
-  if (isRecovering) return true;
-  return epoch !== null && epoch !== (await api.pullChanges(cursor)).syncEpoch;
-}
 
 function getText(fields: object | null, { textFieldName }: AnyWriteRules): string {
   const text = textFieldName && (fields as FieldValues | null)?.[textFieldName];

@@ -44,6 +44,7 @@ class MergeContext:
     timezone: str
     is_subscriber: bool
     subscription_periods: Sequence[tuple[datetime, datetime]]
+    path_creation_times: Mapping[str, datetime] = field(default_factory=dict)
 
 
 @dataclass

@@ -68,7 +68,7 @@ def validate_upsert(rows: RowSet, change: Change, context: MergeContext) -> None
         raise ChangeRejectedError(RejectionCode.INVALID_ITEM)
     if not (stored_row or _can_create_row(change)) or not _has_parent(rows, change):
         raise ChangeRejectedError(RejectionCode.NOT_FOUND)
-    if _is_paid_change(change, stored_row) and not _is_entitled(change, context):
+    if _is_paid_change(change, stored_row) and not _is_entitled(change, stored_row, context):
         raise ChangeRejectedError(RejectionCode.SUBSCRIPTION_REQUIRED)
 
 
@@ -108,9 +108,12 @@ def _is_paid_change(change: Change, stored_row: RowValues | None) -> bool:
     return False
 
 
-def _is_entitled(change: Change, context: MergeContext) -> bool:
+def _is_entitled(change: Change, stored_row: RowValues | None, context: MergeContext) -> bool:
     """Accept a current subscriber too, so that a rejected item can be retried after a purchase."""
+    # A change cannot predate its path, whatever time the device claims.
+    path_id = (stored_row or {}).get("path_id", change.row_id)
+    changed_at = max(change.updated_at, context.path_creation_times.get(path_id, change.updated_at))
     return context.is_subscriber or any(
-        starts_at <= change.updated_at < expires_at
+        starts_at <= changed_at < expires_at
         for starts_at, expires_at in context.subscription_periods
     )
