@@ -22,6 +22,10 @@ test('first run', async ({ page, startSignedIn, capture }) => {
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByRole('button', { name: 'Start assessment' })).toBeVisible();
   await capture('assessment-card-start');
+
+  await page.getByRole('tab', { name: 'Practice' }).click();
+  await expect(page.getByRole('button', { name: 'Take the assessment' })).toBeVisible();
+  await capture('path-no-report');
 });
 
 test('question', async ({ page, startSignedIn, capture }) => {
@@ -67,6 +71,10 @@ test('replacing a path', async ({ page, device, startSignedIn, capture }) => {
   await device.goOffline();
   await expect(page.getByText('Connect to get your report.')).toBeVisible();
   await capture('assessment-submit-offline');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: /Resume where you left off/ }).scrollIntoViewIfNeeded();
+  await capture('assessment-tile-resume');
 });
 
 test('consent', async ({ page, startSignedIn, capture }) => {
@@ -80,6 +88,10 @@ test('consent', async ({ page, startSignedIn, capture }) => {
   await page.getByRole('button', { name: 'I agree' }).click();
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('assessment-consent-error');
+
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await capture('assessment-consent-declined');
 });
 
 test('writing', async ({ page, startSignedIn, capture }) => {
@@ -118,4 +130,13 @@ test('flagged', async ({ page, device, createAccount, capture }) => {
   await page.getByRole('button', { name: 'See support' }).click();
   await expect(page.getByRole('button', { name: 'Find support now' })).toBeVisible();
   await capture('assessment-flagged');
+});
+
+test('failed, with an earlier report', async ({ page, device, createAccount, capture }) => {
+  const account = await createAccount('free_day_4');
+  await setModelMode('error');
+  await submitThroughApi(account);
+  await device.start(account);
+  await page.getByRole('button', { name: /^New assessment/ }).scrollIntoViewIfNeeded();
+  await capture('assessment-tile-failed');
 });

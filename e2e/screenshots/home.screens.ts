@@ -1,4 +1,10 @@
-import { getButton, getVisibleText, repeatAssessment, resumeAfterDays } from '../support/pathSteps';
+import {
+  getButton,
+  getVisibleText,
+  repeatAssessment,
+  resumeAfterDays,
+  subscribeAccount,
+} from '../support/pathSteps';
 import { expect, test } from '../support/screenshotFixtures';
 
 test.beforeEach(async ({ clock }) => {
@@ -52,4 +58,22 @@ test('Home of a free member', async ({ page, startSignedIn, capture }) => {
   await repeatAssessment(account);
   await expect(getButton(page, 'Start my 30-day path')).toBeVisible();
   await capture('home-no-path');
+});
+
+test("Home before the text of today's task arrives", async ({
+  page,
+  device,
+  createAccount,
+  capture,
+}) => {
+  const account = await createAccount('free_day_4');
+  await subscribeAccount(account);
+  await page.route('**/changes?*', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll(/"body": ?"(\\.|[^"\\])*"/g, '"body":null');
+    await route.fulfill({ response, body });
+  });
+  await device.start(account);
+  await expect(getVisibleText(page, "Today's task is on its way")).toBeVisible();
+  await capture('home-task-pending');
 });

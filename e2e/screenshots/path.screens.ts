@@ -28,6 +28,15 @@ test('path grid of a free member', async ({ page, startSignedIn, capture }) => {
   await capture('path-grid-locked');
 });
 
+test('path grid after a gap', async ({ page, device, clock, createAccount, capture }) => {
+  const account = await createAccount('subscriber_week_4');
+  await clock.advanceDays(4);
+  await device.start(account);
+  await openPathSection(page);
+  await expect(getVisibleText(page, 'Today can become day 24')).toBeVisible();
+  await capture('path-grid-resumption');
+});
+
 test('path start', async ({ page, device, createAccount, capture }) => {
   const account = await createAccount('free_day_4');
   await repeatAssessment(account);
@@ -49,6 +58,10 @@ test('path start', async ({ page, device, createAccount, capture }) => {
   await page.getByRole('radio', { name: 'My own words' }).click();
   await page.getByRole('textbox', { name: 'Your moment' }).fill('on the train home');
   await capture('path-start-offline');
+
+  await getButton(page, /^Back$/).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('path-start-discard');
 });
 
 test('task detail', async ({ page, startSignedIn, capture }) => {

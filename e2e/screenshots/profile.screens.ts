@@ -46,10 +46,7 @@ test('unsynced changes', async ({ page, startSignedIn, capture }) => {
   });
   await startSignedIn('free_day_4');
   await page.getByRole('checkbox').first().click();
-  await page.getByRole('tab', { name: 'Journal' }).click();
-  await page.getByRole('button', { name: 'New entry' }).click();
-  await page.getByRole('textbox', { name: 'Journal entry' }).fill(ENTRY_TEXT);
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await addJournalEntry(page, ENTRY_TEXT);
   await openProfile(page);
   await expect(page.getByText('2 changes only on this phone')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Some changes not synced' })).toBeVisible();
@@ -90,9 +87,31 @@ test('delete account', async ({ page, startSignedIn, capture }) => {
   await capture('delete-account-errors');
 });
 
+test('deleted account', async ({ page, device, startSignedIn, capture }) => {
+  await startSignedIn('free_day_4');
+  await openProfile(page);
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
+  await device.goOffline();
+  await expect(page.getByText('Connect to delete your account.')).toBeVisible();
+  await page.getByRole('button', { name: 'Delete my account' }).scrollIntoViewIfNeeded();
+  await capture('delete-account-offline');
+
+  await device.goOnline();
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+  await capture('auth-welcome-deleted');
+});
+
 test('app lock', async ({ page, device, startSignedIn, capture }) => {
   await startSignedIn('free_day_4');
   await enableAppLock(page);
+  await page.evaluate(() => {
+    understoryDev.appLifecycle.setState('inactive');
+  });
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  await capture('app-lock-cover');
+
   await device.sendToBackground();
   await device.bringToForeground();
   await expect(page.getByText('Understory is locked')).toBeVisible();
