@@ -6,7 +6,7 @@ import personaData from '../../backend/dev/personas.json';
 import { type Root, ROOTS } from '../../frontend/src/domain/roots';
 import type { Account } from './account';
 
-export interface Persona {
+interface Persona {
   id: string;
   expectedFocusRoot: Root;
   /** The 18 answers, in question order. */

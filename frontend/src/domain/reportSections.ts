@@ -13,7 +13,7 @@ export const SECTION_NAMES: Record<ReportSection, string> = {
   ...ROOT_NAMES,
 };
 
-export interface QuotedText {
+interface QuotedText {
   before: string;
   quoted: string;
   after: string;

@@ -1,6 +1,6 @@
 export const NOT_THERAPY_NOTICE = 'Understory is not therapy, diagnosis or professional care.';
 
-export interface SupportCountry {
+interface SupportCountry {
   /** The ISO 3166-1 alpha-2 code, or `other`. */
   code: string;
   name: string;

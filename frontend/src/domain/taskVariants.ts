@@ -20,7 +20,7 @@ interface TaskContent {
   alternative: string | null;
 }
 
-export type VariantContent = Pick<TaskContent, 'body' | 'doneWhen' | 'minutes'>;
+type VariantContent = Pick<TaskContent, 'body' | 'doneWhen' | 'minutes'>;
 
 /** True when each of the two days before dayNumber was missed or rated hard. */
 export function shouldSuggestTwoMinuteVariant(days: DayOutcome[], dayNumber: number): boolean {

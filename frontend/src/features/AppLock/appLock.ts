@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppLifecycleState } from '../../platform/appLifecycle';
 import type { Services } from '../../platform/services';
 
-export interface AppLockState {
+interface AppLockState {
   isLocked: boolean;
   /** Content is covered while the app is inactive, but needs no authentication afterwards. */
   isInactive: boolean;
