@@ -58,6 +58,7 @@ test('a reply that is taller than the thread opens at its start', async ({
   startSignedIn,
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
+  await setModelMode('delay', { delaySeconds: 1 });
   await startSignedIn('free_day_4');
   await openGuide(page);
 
@@ -95,6 +96,16 @@ test.describe('after five free messages', () => {
     await getButton(page, 'Close').click();
 
     await expect(getButton(page, 'Retry')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('the refusal stays in view when the window shrinks', async ({ page }) => {
+    await sendMessage(page, 'One more thing.');
+    await getButton(page, 'Close').click();
+    await expect(getButton(page, 'Retry')).toBeInViewport();
+
+    await page.setViewportSize({ width: 390, height: 500 });
+
+    await expect(getButton(page, 'Retry')).toBeInViewport();
   });
 
   test('the refused message survives a restart', async ({ page, device }) => {

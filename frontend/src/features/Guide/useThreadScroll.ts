@@ -37,5 +37,9 @@ export function useThreadScroll(items: ThreadItem[], isTyping: boolean) {
       autoscrollToBottomThreshold: endsWithReply ? AUTOSCROLL_THRESHOLD : undefined,
       animateAutoScrollToBottom: animated,
     },
+    // The keyboard shrinks the list also while autoscroll is off.
+    onLayout: () => {
+      if (!endsWithReply) ref.current?.scrollToEnd({ animated: false });
+    },
   };
 }
