@@ -3,7 +3,7 @@ import { EVERY_WEEKDAY, type HabitValues } from './habits';
 import { FREE_DAY_COUNT, getDayDate, PATH_DAY_COUNT } from './pathDays';
 import type { ReminderSource } from './reminders';
 
-export const DAILY_TASK_REMINDER_ID = 'daily-task';
+const DAILY_TASK_REMINDER_ID = 'daily-task';
 
 interface HabitLog {
   habitId: string;

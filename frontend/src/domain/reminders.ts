@@ -7,7 +7,7 @@ import {
 } from './calendarDate';
 
 /** iOS keeps at most 64 pending notifications per app. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 const DAYS_PER_WEEK = 7;
 

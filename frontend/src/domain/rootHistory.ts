@@ -2,7 +2,7 @@ import { addDays, type CalendarDate } from './calendarDate';
 import { formatDayAndMonth } from './dateFormat';
 import { getLevelName, type Root, ROOT_NAMES, type RootLevels } from './roots';
 
-export const WINDOW_SIZE = 8;
+const WINDOW_SIZE = 8;
 
 export interface LevelPoint {
   id: string;

@@ -1,15 +1,12 @@
-import { useEffect, useState } from 'react';
-
 import type { Row } from '../../api/types';
 import { findNextStep } from '../../domain/goals';
+import { useJustTicked } from '../../hooks/useJustTicked';
 import { useRows } from '../../hooks/useRows';
-
-const TICKED_STEP_DISPLAY_MS = 1500;
 
 interface NextStep {
   goal: Row<'goal'>;
   step: Row<'goalStep'>;
-  /** Keeps step on screen for a moment, so that a second tap undoes it and does not tick the next. */
+  /** Keeps step on screen for a moment after its tick. */
   holdStep: () => void;
 }
 
@@ -17,17 +14,7 @@ interface NextStep {
 export function useNextStep(): NextStep | null {
   const goals = useRows('goal')?.filter((goal) => goal.stepsStatus !== 'flagged') ?? [];
   const steps = useRows('goalStep') ?? [];
-  const [hold, setHold] = useState<{ stepId: string } | null>(null);
-
-  useEffect(() => {
-    if (!hold) return;
-    const timer = setTimeout(() => {
-      setHold(null);
-    }, TICKED_STEP_DISPLAY_MS);
-    return () => {
-      clearTimeout(timer);
-    };
-  }, [hold]);
+  const [hold, setHold] = useJustTicked<{ stepId: string }>();
 
   const step = steps.find(({ id }) => id === hold?.stepId) ?? findNextStep(goals, steps);
   const goal = goals.find(({ id }) => id === step?.goalId);

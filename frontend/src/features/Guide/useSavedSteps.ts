@@ -1,12 +1,9 @@
-import { useEffect, useState } from 'react';
-
 import type { Row } from '../../api/types';
+import { useJustTicked } from '../../hooks/useJustTicked';
 import { useRows } from '../../hooks/useRows';
 import { useSaveChange } from '../../hooks/useSaveChange';
 
 const MAX_STEP_COUNT = 20;
-/** How long a ticked step stays on screen, so that the tick is seen and can be undone. */
-const TICKED_STEP_DURATION_MS = 1500;
 
 export type SavedStep = Row<'savedStep'>;
 
@@ -19,15 +16,7 @@ export function useSavedSteps(): SavedStepList {
   const saveChange = useSaveChange();
   const openSteps =
     useRows('savedStep', { group: 'saved', isDescending: true, limit: MAX_STEP_COUNT }) ?? [];
-  const [tickedStep, setTickedStep] = useState<SavedStep | null>(null);
-
-  useEffect(() => {
-    if (!tickedStep) return;
-    const timer = setTimeout(setTickedStep, TICKED_STEP_DURATION_MS, null);
-    return () => {
-      clearTimeout(timer);
-    };
-  }, [tickedStep]);
+  const [tickedStep, setTickedStep] = useJustTicked<SavedStep>();
 
   const isTickedStepShown = tickedStep && !openSteps.some(({ id }) => id === tickedStep.id);
   return {

@@ -6,6 +6,7 @@ import { getQuestion } from '../../../domain/questions';
 import { selectValue } from '../../../storage/keyValueQueries';
 import { drafts } from '../../../storage/schema';
 import type { Account } from '../../../store/account';
+import { pressButton } from '../../../testing/pressButton';
 import {
   buildAssessmentWithAnswers,
   buildDraft,
@@ -32,11 +33,6 @@ function readDraft(account: Account) {
 async function enterAnswer(text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText('Your answer'), text);
   fireEvent(screen.getByLabelText('Your answer'), 'blur');
-  await waitForIdle();
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
   await waitForIdle();
 }
 

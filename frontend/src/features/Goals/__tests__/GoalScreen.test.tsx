@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { RowInput } from '../../../../../dev/app/fakes/InMemoryApi';
-import { renderWithFakes, waitForIdle } from '../../../testing/renderWithFakes';
+import { pressButton } from '../../../testing/pressButton';
+import { renderWithFakes } from '../../../testing/renderWithFakes';
 import {
   buildGoal,
   buildGoalStep,
@@ -18,11 +19,6 @@ function renderGoal(rows: RowInput[] = [], isOnline = true) {
     params: { goalId: 'goal-1' },
     isOnline,
   });
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await waitForIdle();
 }
 
 describe('Make steps', () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { pressButton } from '../../../testing/pressButton';
 import { renderWithFakes, waitForIdle } from '../../../testing/renderWithFakes';
 import {
   buildChatMessage,
@@ -30,11 +31,6 @@ const REPLY = buildChatMessage({
 
 function getComposer() {
   return screen.getByLabelText('Message to Wren');
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await waitForIdle();
 }
 
 async function sendMessage(text: string): Promise<void> {

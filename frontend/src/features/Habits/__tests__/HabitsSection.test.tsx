@@ -1,15 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderWithFakes, waitForIdle } from '../../../testing/renderWithFakes';
+import { pressButton } from '../../../testing/pressButton';
+import { renderWithFakes } from '../../../testing/renderWithFakes';
 import { buildHabit } from '../../../testing/rowBuilders';
 import { HabitsSection } from '../HabitsSection';
 
 const EDIT_WALK = /^Edit Walk/;
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await waitForIdle();
-}
 
 async function startNewHabit(name: string) {
   const fakes = await renderWithFakes(<HabitsSection />);

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addDays } from '../../../domain/calendarDate';
-import { renderWithFakes, type RenderResult, waitForIdle } from '../../../testing/renderWithFakes';
+import { pressButton } from '../../../testing/pressButton';
+import { renderWithFakes } from '../../../testing/renderWithFakes';
 import {
   buildLetter,
   buildReport,
@@ -19,11 +20,6 @@ const REQUEST_LABEL = "Get last week's letter";
 
 function renderInsights(options?: Parameters<typeof renderWithFakes>[1]) {
   return renderWithFakes(<InsightsScreen />, options);
-}
-
-async function pressButton({ user }: RenderResult, name: string | RegExp): Promise<void> {
-  await user.press(screen.getByRole('button', { name }));
-  await waitForIdle();
 }
 
 describe('chart', () => {
@@ -50,7 +46,7 @@ describe('chart', () => {
   test('offers the assessment without a report', async () => {
     const app = await renderInsights();
 
-    await pressButton(app, 'Take the assessment');
+    await pressButton('Take the assessment');
 
     expect(app.navigations).toMatchObject([{ name: 'AssessmentIntro' }]);
   });
@@ -72,9 +68,9 @@ describe('chart', () => {
   });
 
   test('lists the points as words in the table', async () => {
-    const app = await renderInsights({ rows: [REPORT, LETTER] });
+    await renderInsights({ rows: [REPORT, LETTER] });
 
-    await pressButton(app, 'Show as table');
+    await pressButton('Show as table');
 
     expect(screen.getByLabelText('1 March, Assessment, Seed')).toBeOnTheScreen();
     expect(screen.getByLabelText('8 March, Weekly letter, Stirring')).toBeOnTheScreen();
@@ -84,11 +80,11 @@ describe('chart', () => {
     const letters = Array.from({ length: 20 }, (_, index) =>
       buildLetter({ id: `letter-${index}`, weekStart: addDays('2027-03-01', -7 * index) }),
     );
-    const app = await renderInsights({
+    await renderInsights({
       rows: [buildReport({ localDate: '2026-01-01' }), ...letters],
     });
 
-    await pressButton(app, 'Earlier');
+    await pressButton('Earlier');
 
     expect(screen.getByText('23 Nov – 11 Jan 2027')).toBeOnTheScreen();
   });
@@ -108,9 +104,9 @@ describe('letters', () => {
   });
 
   test('waits for a requested letter', async () => {
-    const app = await renderInsights({ rows: [SUBSCRIBER] });
+    await renderInsights({ rows: [SUBSCRIBER] });
 
-    await pressButton(app, REQUEST_LABEL);
+    await pressButton(REQUEST_LABEL);
 
     expect(screen.getByText('Wren is writing your letter')).toBeOnTheScreen();
   });
@@ -119,7 +115,7 @@ describe('letters', () => {
     const app = await renderInsights({ rows: [SUBSCRIBER] });
     app.api.handlers['/letters'] = () => ({ rows: [] });
 
-    await pressButton(app, REQUEST_LABEL);
+    await pressButton(REQUEST_LABEL);
 
     expect(screen.getByText(/Last week had no tasks/)).toBeOnTheScreen();
   });
@@ -128,7 +124,7 @@ describe('letters', () => {
     const app = await renderInsights({ rows: [SUBSCRIBER] });
     app.api.failRoute('/letters');
 
-    await pressButton(app, REQUEST_LABEL);
+    await pressButton(REQUEST_LABEL);
 
     expect(screen.getByText(/Couldn't reach Understory/)).toBeOnTheScreen();
   });
@@ -136,7 +132,7 @@ describe('letters', () => {
   test('retries a failed letter', async () => {
     const app = await renderInsights({ rows: [SUBSCRIBER, buildLetter({ status: 'failed' })] });
 
-    await pressButton(app, 'Retry');
+    await pressButton('Retry');
 
     expect(app.api.listRequestBodies('/letters')).toHaveLength(1);
   });
@@ -158,7 +154,7 @@ describe('letters', () => {
   test('opens the Paywall for a non-subscriber', async () => {
     const app = await renderInsights();
 
-    await pressButton(app, 'Unlock weekly letters');
+    await pressButton('Unlock weekly letters');
 
     expect(app.navigations).toMatchObject([{ name: 'Paywall', params: { reason: 'letters' } }]);
   });
@@ -166,7 +162,7 @@ describe('letters', () => {
   test('opens an old letter for a non-subscriber', async () => {
     const app = await renderInsights({ rows: [LETTER] });
 
-    await pressButton(app, /You stopped guessing/);
+    await pressButton(/You stopped guessing/);
 
     expect(app.navigations).toMatchObject([{ name: 'Letter', params: { letterId: LETTER.id } }]);
   });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SAVE_FAILURE_MESSAGE } from '../../../hooks/useSaveChange';
 import { readRows } from '../../../sync/readRows';
+import { pressButton } from '../../../testing/pressButton';
 import { renderWithFakes, type RenderResult, waitForIdle } from '../../../testing/renderWithFakes';
 import { buildEntry, buildUser, TODAY } from '../../../testing/rowBuilders';
 import { JournalEntryScreen } from '../JournalEntryScreen';
@@ -31,11 +32,6 @@ async function saveText(text: string): Promise<void> {
 
 async function leaveScreen(): Promise<void> {
   screen.unmount();
-  await waitForIdle();
-}
-
-async function pressButton({ user }: RenderResult, name: string): Promise<void> {
-  await user.press(screen.getByRole('button', { name }));
   await waitForIdle();
 }
 
@@ -134,7 +130,7 @@ describe('writing', () => {
     await saveText('Plan rent');
     app.services.databases.writeError = null;
 
-    await pressButton(app, 'Retry');
+    await pressButton('Retry');
 
     expect(await readEntries(app)).toMatchObject([{ text: 'Plan rent' }]);
   });
@@ -155,8 +151,8 @@ describe('deletion', () => {
   test('keeps the entry when the dialog is cancelled', async () => {
     const app = await renderEntry();
 
-    await pressButton(app, 'Delete entry');
-    await pressButton(app, 'Cancel');
+    await pressButton('Delete entry');
+    await pressButton('Cancel');
 
     expect(await readEntries(app)).toHaveLength(1);
   });
@@ -164,8 +160,8 @@ describe('deletion', () => {
   test('deletes the entry and leaves after confirmation', async () => {
     const app = await renderEntry();
 
-    await pressButton(app, 'Delete entry');
-    await pressButton(app, 'Delete');
+    await pressButton('Delete entry');
+    await pressButton('Delete');
 
     expect(await readEntries(app)).toEqual([]);
     expect(app.navigations).toMatchObject([{ type: 'GO_BACK' }]);
@@ -197,7 +193,7 @@ describe('a change from another device', () => {
     await app.syncNow();
     await app.receiveRows([buildEntry({ text: 'Plan trip' })]);
 
-    await pressButton(app, 'Reflect');
+    await pressButton('Reflect');
 
     expect(screen.getByText(/Changed on another device/)).toBeOnTheScreen();
     expect(app.api.listRequestBodies('/reflect')).toEqual([]);
@@ -218,7 +214,7 @@ describe('Reflect', () => {
     const app = await renderEntry({});
     fireEvent.changeText(getEditor(), 'Just typed');
 
-    await pressButton(app, 'Reflect');
+    await pressButton('Reflect');
 
     expect(app.api.listRows('journalEntry')).toMatchObject([
       { text: 'Just typed', reflectionStatus: 'pending' },
@@ -249,9 +245,9 @@ describe('Reflect', () => {
   test('reuses the request id on Retry', async () => {
     const app = await renderEntry();
     app.api.failRoute('/reflect');
-    await pressButton(app, 'Reflect');
+    await pressButton('Reflect');
 
-    await pressButton(app, 'Retry');
+    await pressButton('Retry');
 
     const [firstBody] = app.api.listRequestBodies('/reflect');
     expect(app.api.listRequestBodies('/reflect')).toEqual([firstBody, firstBody]);
@@ -260,7 +256,7 @@ describe('Reflect', () => {
   test('offers Retry for a failed job', async () => {
     const app = await renderEntry({ rows: [buildEntry({ reflectionStatus: 'failed' })] });
 
-    await pressButton(app, 'Retry');
+    await pressButton('Retry');
 
     expect(app.api.listRequestBodies('/reflect')).toMatchObject([{ entryId: ENTRY.id }]);
   });
@@ -275,7 +271,7 @@ describe('Reflect', () => {
   test('opens the report form for the reflection', async () => {
     const app = await renderEntry({ rows: [buildEntry(REFLECTED_FIELDS)] });
 
-    await pressButton(app, 'Report this');
+    await pressButton('Report this');
 
     expect(app.navigations).toMatchObject([
       { name: 'ContentReport', params: { entity: 'journalEntry', entityId: ENTRY.id } },
@@ -285,7 +281,7 @@ describe('Reflect', () => {
   test('sends the request before asking for consent', async () => {
     const app = await renderEntry({ rows: [ENTRY, buildUser({ aiConsent: false })] });
 
-    await pressButton(app, 'Reflect');
+    await pressButton('Reflect');
 
     expect(app.api.listRequestBodies('/reflect')).toHaveLength(1);
   });

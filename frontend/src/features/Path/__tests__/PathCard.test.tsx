@@ -1,22 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../testing/pressButton';
 import { renderWithFakes } from '../../../testing/renderWithFakes';
 import { buildPathWithTasks, buildReport, TODAY } from '../../../testing/rowBuilders';
 import { PathCard } from '../PathCard';
-import {
-  buildPathOnDay,
-  DONE_YESTERDAY,
-  findTask,
-  pressButton,
-  resumeAt,
-  SUBSCRIBER,
-} from './pathFixtures';
+import { buildPathOnDay, DONE_YESTERDAY, findTask, resumeAt, SUBSCRIBER } from './pathFixtures';
 
 test('a report without an active path leads to the path start', async () => {
   const rows = [...buildPathWithTasks({ status: 'replaced' }), buildReport({ id: 'report-2' })];
-  const { user, navigations } = await renderWithFakes(<PathCard />, { rows });
+  const { navigations } = await renderWithFakes(<PathCard />, { rows });
 
-  await pressButton(user, 'Start my 30-day path');
+  await pressButton('Start my 30-day path');
 
   expect(navigations).toMatchObject([{ name: 'PathStart', params: { reportId: 'report-2' } }]);
 });
@@ -28,44 +22,44 @@ test("the member's cue replaces the task's own", async () => {
 });
 
 test("Mark done shows tomorrow's task", async () => {
-  const { user } = await renderWithFakes(<PathCard />, { rows: buildPathOnDay(1) });
+  await renderWithFakes(<PathCard />, { rows: buildPathOnDay(1) });
 
-  await pressButton(user, 'Mark done');
+  await pressButton('Mark done');
 
   expect(screen.getByText('Task 2')).toBeOnTheScreen();
 });
 
 test('a failed write leaves the task open and says so', async () => {
-  const { user, services } = await renderWithFakes(<PathCard />, { rows: buildPathOnDay(1) });
+  const { services } = await renderWithFakes(<PathCard />, { rows: buildPathOnDay(1) });
   services.databases.writeError = new Error('database or disk is full');
 
-  await pressButton(user, 'Mark done');
+  await pressButton('Mark done');
 
   expect(screen.getByText(/Couldn't save on this phone/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Mark done' })).toBeOnTheScreen();
 });
 
 test('Skip hides the task', async () => {
-  const { user } = await renderWithFakes(<PathCard />, { rows: buildPathOnDay(1) });
+  await renderWithFakes(<PathCard />, { rows: buildPathOnDay(1) });
 
-  await pressButton(user, 'Skip');
+  await pressButton('Skip');
 
   expect(screen.queryByText('Task 1')).not.toBeOnTheScreen();
 });
 
 test('a skipped task can be brought back', async () => {
   const rows = buildPathOnDay(1, { 1: { skippedOn: TODAY } });
-  const { user } = await renderWithFakes(<PathCard />, { rows });
+  await renderWithFakes(<PathCard />, { rows });
 
-  await pressButton(user, 'Bring it back');
+  await pressButton('Bring it back');
 
   expect(screen.getByText('Task 1')).toBeOnTheScreen();
 });
 
 test('Mark done records the two-minute version that follows two missed days', async () => {
-  const { user, api } = await renderWithFakes(<PathCard />, { rows: buildPathOnDay(3) });
+  const { api } = await renderWithFakes(<PathCard />, { rows: buildPathOnDay(3) });
 
-  await pressButton(user, 'Mark done');
+  await pressButton('Mark done');
 
   expect(findTask(api, 3)).toMatchObject({ variant: 'twoMinute', completedOn: TODAY });
 });
@@ -79,9 +73,9 @@ test('a locked day shows no task text, even when the device still has it', async
 
 test('a locked day keeps a missed free day reachable', async () => {
   const rows = buildPathOnDay(4, { 1: DONE_YESTERDAY });
-  const { user, navigations } = await renderWithFakes(<PathCard />, { rows });
+  const { navigations } = await renderWithFakes(<PathCard />, { rows });
 
-  await pressButton(user, 'Do day 2 for free');
+  await pressButton('Do day 2 for free');
 
   expect(navigations).toMatchObject([{ name: 'TaskDetail', params: { taskId: 'path-1-day-2' } }]);
 });
@@ -96,9 +90,9 @@ test('an unlocked day cannot be completed before its text arrives', async () => 
 
 test('resumption works offline', async () => {
   const rows = [SUBSCRIBER, ...buildPathOnDay(9)];
-  const { user } = await renderWithFakes(<PathCard />, { rows, isOnline: false });
+  await renderWithFakes(<PathCard />, { rows, isOnline: false });
 
-  await pressButton(user, 'Pick up where I stopped');
+  await pressButton('Pick up where I stopped');
 
   expect(screen.getByText('Day 1 of 30')).toBeOnTheScreen();
 });
@@ -106,7 +100,7 @@ test('resumption works offline', async () => {
 test('a declined resumption is not offered again the next day', async () => {
   const result = await renderWithFakes(<PathCard />, { rows: [SUBSCRIBER, ...buildPathOnDay(9)] });
 
-  await pressButton(result.user, 'Stay on day 9');
+  await pressButton('Stay on day 9');
   await resumeAt(result, '2027-03-11', '09:00');
 
   expect(screen.getByText('Day 10 of 30')).toBeOnTheScreen();
@@ -129,9 +123,9 @@ test('westward travel to the previous date keeps the opened day', async () => {
 });
 
 test('day 31 offers a new assessment', async () => {
-  const { user, navigations } = await renderWithFakes(<PathCard />, { rows: buildPathOnDay(31) });
+  const { navigations } = await renderWithFakes(<PathCard />, { rows: buildPathOnDay(31) });
 
-  await pressButton(user, 'Start a new assessment');
+  await pressButton('Start a new assessment');
 
   expect(navigations).toMatchObject([{ name: 'AssessmentIntro' }]);
 });
@@ -144,18 +138,18 @@ test('a subscriber is not told which days are free', async () => {
 
 test('a free member on day 12 is offered day 4', async () => {
   const rows = buildPathOnDay(12, { 3: DONE_YESTERDAY });
-  const { user, navigations } = await renderWithFakes(<PathCard />, { rows });
+  const { navigations } = await renderWithFakes(<PathCard />, { rows });
 
-  await pressButton(user, 'Unlock day 4');
+  await pressButton('Unlock day 4');
 
   expect(navigations).toMatchObject([{ name: 'Paywall', params: { dayNumber: 4 } }]);
 });
 
 test('a member who subscribes after day 30 is offered the day after the last done day', async () => {
   const rows = [SUBSCRIBER, ...buildPathOnDay(31, { 3: DONE_YESTERDAY })];
-  const { user, navigations } = await renderWithFakes(<PathCard />, { rows });
+  const { navigations } = await renderWithFakes(<PathCard />, { rows });
 
-  await pressButton(user, 'Carry on with day 4');
+  await pressButton('Carry on with day 4');
 
   expect(navigations).toMatchObject([{ name: 'TaskDetail', params: { taskId: 'path-1-day-4' } }]);
 });

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../testing/pressButton';
 import { renderWithFakes } from '../../../testing/renderWithFakes';
 import { buildReport } from '../../../testing/rowBuilders';
 import { PathReviewScreen } from '../PathReviewScreen';
-import { buildPathOnDay, DONE_YESTERDAY, pressButton } from './pathFixtures';
+import { buildPathOnDay, DONE_YESTERDAY } from './pathFixtures';
 
 function renderReview(currentDayNumber = 31) {
   const pathRows = buildPathOnDay(currentDayNumber, {
@@ -38,10 +39,10 @@ test('shows the note of a locked day without its title', async () => {
 test('keeps a task as a daily habit under an edited name', async () => {
   const { user, api } = await renderReview();
 
-  await pressButton(user, 'Keep one as a habit');
+  await pressButton('Keep one as a habit');
   await user.press(screen.getByLabelText('Task 1'));
   fireEvent.changeText(screen.getByLabelText('Habit name'), ' Check my balance ');
-  await pressButton(user, 'Save habit');
+  await pressButton('Save habit');
 
   expect(api.listRows('habit')).toMatchObject([
     { name: 'Check my balance', weekdays: [0, 1, 2, 3, 4, 5, 6] },

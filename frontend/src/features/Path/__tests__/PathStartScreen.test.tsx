@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../testing/pressButton';
 import { type RenderResult, renderWithFakes } from '../../../testing/renderWithFakes';
 import { buildReport } from '../../../testing/rowBuilders';
 import { PathStartScreen } from '../PathStartScreen';
-import { pressButton } from './pathFixtures';
+import {} from './pathFixtures';
 
 const OPTIONS = { rows: [buildReport()], params: { reportId: 'report-1' } };
 
@@ -19,9 +20,9 @@ test('states the free days before the path starts', async () => {
 });
 
 test('starts without a cue and lands on Home', async () => {
-  const { user, navigations } = await renderWithFakes(<PathStartScreen />, OPTIONS);
+  const { navigations } = await renderWithFakes(<PathStartScreen />, OPTIONS);
 
-  await pressButton(user, 'Start day 1');
+  await pressButton('Start day 1');
 
   expect(navigations).toMatchObject([{ type: 'POP_TO', name: 'Tabs', params: { screen: 'Home' } }]);
 });
@@ -33,7 +34,7 @@ test.each([
   const { user, api } = await renderWithFakes(<PathStartScreen />, OPTIONS);
 
   await enterCue(user, text);
-  await pressButton(user, 'Start day 1');
+  await pressButton('Start day 1');
 
   expect(api.listRows('path')).toMatchObject([{ cue: expectedCue }]);
 });
@@ -48,11 +49,11 @@ test('refuses a 61-character cue', async () => {
 });
 
 test('offers the settings when notifications are refused', async () => {
-  const { user, services } = await renderWithFakes(<PathStartScreen />, OPTIONS);
+  const { services } = await renderWithFakes(<PathStartScreen />, OPTIONS);
   services.pushService.permission = 'denied';
 
-  await pressButton(user, 'Daily reminder, Off');
-  await pressButton(user, 'Start day 1');
+  await pressButton('Daily reminder, Off');
+  await pressButton('Start day 1');
 
   expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
 });
@@ -69,7 +70,7 @@ test('a failed request shows its cause and keeps the cue', async () => {
   api.failRoute('/paths', { status: 409, code: 'report_outdated' });
 
   await enterCue(user, 'on the bus');
-  await pressButton(user, 'Start day 1');
+  await pressButton('Start day 1');
 
   expect(screen.getByText(/You have a newer report/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Your moment')).toHaveDisplayValue('on the bus');

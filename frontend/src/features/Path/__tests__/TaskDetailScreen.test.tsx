@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../testing/pressButton';
 import { renderWithFakes, waitForIdle } from '../../../testing/renderWithFakes';
 import { TODAY } from '../../../testing/rowBuilders';
 import { TaskDetailScreen } from '../TaskDetailScreen';
-import { buildPathOnDay, DONE_YESTERDAY, findTask, pressButton, resumeAt } from './pathFixtures';
+import { buildPathOnDay, DONE_YESTERDAY, findTask, resumeAt } from './pathFixtures';
 
 function renderTask(dayNumber: number, rows: ReturnType<typeof buildPathOnDay>) {
   return renderWithFakes(<TaskDetailScreen />, {
@@ -19,18 +20,18 @@ async function enterNote(text: string): Promise<void> {
 }
 
 test('a missed task is completed with the current time and date', async () => {
-  const { user, api, services } = await renderTask(2, buildPathOnDay(3));
+  const { api, services } = await renderTask(2, buildPathOnDay(3));
 
-  await pressButton(user, 'Mark done');
+  await pressButton('Mark done');
 
   const completedAt = services.clock.getCurrentTime().toISOString();
   expect(findTask(api, 2)).toMatchObject({ completedAt, completedOn: TODAY });
 });
 
 test('Mark done plays the success haptic', async () => {
-  const { user, services } = await renderTask(1, buildPathOnDay(1));
+  const { services } = await renderTask(1, buildPathOnDay(1));
 
-  await pressButton(user, 'Mark done');
+  await pressButton('Mark done');
 
   expect(services.haptics.playedEffects).toEqual(['success']);
 });
@@ -39,26 +40,26 @@ test.each([
   { label: 'Too big today', expectedText: 'Find one payment date.' },
   { label: 'Not for me', expectedText: 'Write the date on paper.' },
 ])('$label replaces the instructions and their done-when', async ({ label, expectedText }) => {
-  const { user } = await renderTask(1, buildPathOnDay(1));
+  await renderTask(1, buildPathOnDay(1));
 
-  await pressButton(user, label);
+  await pressButton(label);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(screen.queryByText('One date is saved.')).not.toBeOnTheScreen();
 });
 
 test('a chosen variant can be reversed', async () => {
-  const { user } = await renderTask(1, buildPathOnDay(1, { 1: { variant: 'alternative' } }));
+  await renderTask(1, buildPathOnDay(1, { 1: { variant: 'alternative' } }));
 
-  await pressButton(user, 'Show full task');
+  await pressButton('Show full task');
 
   expect(screen.getByText('One date is saved.')).toBeOnTheScreen();
 });
 
 test('the suggested two-minute version can be declined', async () => {
-  const { user } = await renderTask(3, buildPathOnDay(3));
+  await renderTask(3, buildPathOnDay(3));
 
-  await pressButton(user, 'Show full task');
+  await pressButton('Show full task');
 
   expect(screen.getByText('One date is saved.')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import type { Row } from '../../../api/types';
 import { addDays, getLocalInstant } from '../../../domain/calendarDate';
@@ -38,12 +38,4 @@ export async function resumeAt(
 
 export function findTask(api: RenderResult['api'], dayNumber: number) {
   return api.listRows('dayTask').find((task) => task.dayNumber === dayNumber);
-}
-
-export async function pressButton(
-  user: RenderResult['user'],
-  name: string | RegExp,
-): Promise<void> {
-  await user.press(screen.getByRole('button', { name }));
-  await waitForIdle();
 }

@@ -1,17 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../../dev/app/fakes/createFakeServices';
-import { renderWithFakes, waitForIdle } from '../../../testing/renderWithFakes';
+import { pressButton } from '../../../testing/pressButton';
+import { renderWithFakes } from '../../../testing/renderWithFakes';
 import { buildPath, buildUser, SUBSCRIBER_FIELDS } from '../../../testing/rowBuilders';
 import { PaywallScreen } from '../PaywallScreen';
 
 function renderPaywall(options: Parameters<typeof renderWithFakes>[1] = {}) {
   return renderWithFakes(<PaywallScreen />, { params: { reason: 'general' }, ...options });
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await waitForIdle();
 }
 
 describe('title', () => {

@@ -2,16 +2,12 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../../dev/app/fakes/createFakeServices';
 import { DownloadError } from '../../../platform/download';
-import { renderWithFakes, waitForIdle } from '../../../testing/renderWithFakes';
+import { pressButton } from '../../../testing/pressButton';
+import { renderWithFakes } from '../../../testing/renderWithFakes';
 import { buildUser, SUBSCRIBER_FIELDS, TODAY } from '../../../testing/rowBuilders';
 import { ProfileScreen } from '../ProfileScreen';
 
 const DRAFTS = { composer: 'An unsent message' };
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await waitForIdle();
-}
 
 describe('name', () => {
   async function submitName(name: string): Promise<void> {

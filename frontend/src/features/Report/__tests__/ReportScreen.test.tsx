@@ -4,7 +4,8 @@ import type { RowInput } from '../../../../../dev/app/fakes/InMemoryApi';
 import { UNREAD_REPORT_KEY } from '../../../hooks/useUnreadReport';
 import { selectValue } from '../../../storage/keyValueQueries';
 import { settings } from '../../../storage/schema';
-import { renderWithFakes, waitForIdle } from '../../../testing/renderWithFakes';
+import { pressButton } from '../../../testing/pressButton';
+import { renderWithFakes } from '../../../testing/renderWithFakes';
 import {
   buildAnswer,
   buildCorrection,
@@ -19,11 +20,6 @@ const params = { reportId: 'report-1' };
 
 function renderReport(rows: RowInput[] = []) {
   return renderWithFakes(<ReportScreen />, { params, rows: [buildReport(), ...rows] });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await waitForIdle();
 }
 
 function enterCorrection(text: string): void {

@@ -1,6 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { type RenderResult, renderWithFakes, waitForIdle } from '../../../testing/renderWithFakes';
+import { pressButton } from '../../../testing/pressButton';
+import { type RenderResult, renderWithFakes } from '../../../testing/renderWithFakes';
 import { UnsyncedChangesScreen } from '../UnsyncedChangesScreen';
 
 const GOAL_TITLE = 'Run a 5k';
@@ -16,11 +17,6 @@ async function renderWithRejectedGoal(): Promise<RenderResult> {
   result.api.rejectionCode = 'subscription_required';
   await saveGoal(result);
   return result;
-}
-
-async function pressButton(name: string): Promise<void> {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await waitForIdle();
 }
 
 test('shows the text of a rejected change and the reason', async () => {
