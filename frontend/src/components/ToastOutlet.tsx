@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { SCREEN_GUTTER, SPACING } from '../design/tokens';
+import { MIN_TARGET_SIZE, SCREEN_GUTTER, SPACING } from '../design/tokens';
 import { Toast } from './Toast';
+
+// Below the header, so that a toast never hides Back or the Retry of a failed save.
+const HEADER_CLEARANCE = MIN_TARGET_SIZE + SPACING.xl;
 
 export const ToastMessageContext = createContext<string | null>(null);
 
@@ -32,7 +35,7 @@ export function ToastOutlet(): ReactElement | null {
     return null;
   }
   return (
-    <View style={[styles.outlet, { top: insets.top + SPACING.sm }]}>
+    <View style={[styles.outlet, { top: insets.top + HEADER_CLEARANCE }]}>
       <Toast message={message} />
     </View>
   );
