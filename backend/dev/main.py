@@ -29,10 +29,10 @@ def main() -> None:
         logging.getLogger(logger_name).setLevel(logging.WARNING)
 
 
-@main.command()
+@main.command("prepare")
 @click.option("--reset", is_flag=True, help="Delete the database and the Redis keys first.")
 @click.option("--seed", is_flag=True, help="Create the test accounts that do not exist.")
-def prepare(*, reset: bool, seed: bool) -> None:
+def prepare_storage(*, reset: bool, seed: bool) -> None:
     """Create and migrate the database."""
     settings = load_settings()
     _prepare_redis(settings, should_reset=reset)
@@ -46,30 +46,30 @@ def prepare(*, reset: bool, seed: bool) -> None:
             seed_test_accounts()
 
 
-@main.command()
-def api() -> None:
+@main.command("api")
+def serve_api() -> None:
     """Serve the API and its live updates."""
     dev_settings = DevSettings()
     app = create_dev_app()
     make_server(dev_settings.api_host, dev_settings.api_port, app, threaded=True).serve_forever()
 
 
-@main.command()
-def worker() -> None:
+@main.command("worker")
+def run_worker() -> None:
     """Run the jobs."""
     # Exit without waiting for slow model calls; the scheduler enqueues unfinished jobs again.
     worker_shutting_down.connect(lambda **_: os._exit(0), weak=False)
     create_celery(create_dev_app()).worker_main(["--quiet", "worker"])
 
 
-@main.command()
-def scheduler() -> None:
+@main.command("scheduler")
+def run_scheduler() -> None:
     """Enqueue the periodic jobs."""
     create_celery(create_dev_app()).start(["--quiet", "beat"])
 
 
-@main.command()
-def model() -> None:
+@main.command("model")
+def serve_model() -> None:
     """Serve the stand-in model and the development controls on loopback."""
     port = DevSettings().model_port
     app = create_stand_in_app()

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { ApiError, NO_RESPONSE_STATUS } from '../../frontend/src/api/apiError';
 import { readRows } from '../../frontend/src/sync/readRows';
-import { synchronize } from '../../frontend/src/sync/synchronize';
+import { syncAccount } from '../../frontend/src/sync/syncAccount';
 import { seedAccount } from '../stack/controls';
 import { FaultyNetwork } from './faultyNetwork';
 import { checkInvariants } from './invariants';
@@ -27,14 +27,14 @@ function ignoreNetworkFault(error: unknown): void {
 /** Asks for a reflection on one entry and waits for it, so that the job cannot reorder the run. */
 async function reflectOnEntry(observer: SimulatedDevice, history: MemberHistory): Promise<void> {
   const { api, createId, database } = observer;
-  await synchronize(observer);
+  await syncAccount(observer);
   const [entry] = await readRows(database.orm, 'journalEntry', { search: 'word', limit: 1 });
   if (!entry) return;
 
   await api.requestReflection({ id: createId(), entryId: entry.id });
   history.reflectedEntryIds.add(entry.id);
   for (let pollCount = 0; pollCount < MAX_JOB_POLL_COUNT; pollCount += 1) {
-    await synchronize(observer);
+    await syncAccount(observer);
     const entries = await readRows(database.orm, 'journalEntry');
     if (entries.every(({ reflectionStatus }) => reflectionStatus !== 'pending')) return;
     await sleep(JOB_POLL_INTERVAL_MS);
@@ -45,7 +45,7 @@ async function performStep(context: ActionContext, network: FaultyNetwork): Prom
   const { device, random } = context;
   const percentile = random.drawInteger(100);
   if (percentile < 65) await performMemberAction(context);
-  else if (percentile < 88) await synchronize(device).catch(ignoreNetworkFault);
+  else if (percentile < 88) await syncAccount(device).catch(ignoreNetworkFault);
   else if (percentile < 92) await network.deliverDelayedRequest();
   else if (percentile < 95) await device.restart();
   else device.clockSkewMs = random.drawInteger(2 * MAX_CLOCK_SKEW_MS) - MAX_CLOCK_SKEW_MS;
@@ -77,9 +77,9 @@ export async function simulateSeed(seed: number): Promise<void> {
 
   network.isReliable = true;
   // The second round brings each device the changes that the later devices pushed in the first.
-  for (const device of [...devices, ...devices]) await synchronize(device);
+  for (const device of [...devices, ...devices]) await syncAccount(device);
   const serverCopy = await SimulatedDevice.create(token, fetch);
-  await synchronize(serverCopy);
+  await syncAccount(serverCopy);
   await checkInvariants(devices, serverCopy, history);
   await Promise.all([...devices, observer, serverCopy].map((device) => device.destroy()));
 }

@@ -5,7 +5,7 @@ import type { AccountApi } from '../api/client';
 import type { Services } from '../platform/services';
 import type { SyncContext } from '../sync/context';
 import { reportTimezone } from '../sync/reportTimezone';
-import { synchronize } from '../sync/synchronize';
+import { syncAccount } from '../sync/syncAccount';
 import { createSyncLoop, type SyncLoop } from '../sync/syncLoop';
 import { readSyncState } from '../sync/syncState';
 import type { DeviceStore } from './deviceStore';
@@ -59,7 +59,7 @@ export function startAccountSync(
   const loop = createSyncLoop({
     isOnline: () => deviceStore.getState().isOnline,
     runPass: async () => {
-      await synchronize(context, (rowCount) => {
+      await syncAccount(context, (rowCount) => {
         statusStore.setState((status) => ({ pulledRowCount: status.pulledRowCount + rowCount }));
       });
       await reportTimezone(context.api, context.database, services.clock.getTimezone());

@@ -7,7 +7,7 @@ import { createAccountApi } from '../api/client';
 import { openAccountDatabase } from '../storage/accountDatabase';
 import { selectPendingItems } from '../storage/queueQueries';
 import type { SyncContext } from '../sync/context';
-import { synchronize } from '../sync/synchronize';
+import { syncAccount } from '../sync/syncAccount';
 
 /** A device without a sync loop, so that a test decides when each request is made. */
 export async function createSyncDevice(rows: RowInput[] = []) {
@@ -20,7 +20,7 @@ export async function createSyncDevice(rows: RowInput[] = []) {
   const api = createAccountApi(connection, 'token', () => undefined);
   const context: SyncContext = { api, clock, createId: randomUUID, database };
   server.putRows(rows);
-  await synchronize(context);
+  await syncAccount(context);
 
   return {
     clock,

@@ -11,7 +11,7 @@ import type { SyncContext } from '../context';
 import { countUnsentChanges } from '../failedItems';
 import { readRows } from '../readRows';
 import { saveChange } from '../saveChange';
-import { synchronize } from '../synchronize';
+import { syncAccount } from '../syncAccount';
 
 const EARLIER_TIME = '2027-03-08T09:00:00.000Z';
 const LATER_TIME = '2027-03-09T09:00:00.000Z';
@@ -21,13 +21,13 @@ const SKIP = { skippedOn: TODAY };
 async function interruptRecovery(context: SyncContext): Promise<void> {
   const pullChanges = (since: number) =>
     since === 0 ? Promise.reject(new Error('Connection lost')) : context.api.pullChanges(since);
-  await synchronize({ ...context, api: { ...context.api, pullChanges } }).catch(() => undefined);
+  await syncAccount({ ...context, api: { ...context.api, pullChanges } }).catch(() => undefined);
 }
 
 async function createDeviceWithDeletedEntry() {
   const device = await createSyncDevice([buildEntry()]);
   await saveChange(device.context, { entity: 'journalEntry', id: 'entry-1', fields: null });
-  await synchronize(device.context);
+  await syncAccount(device.context);
   return device;
 }
 
@@ -36,7 +36,7 @@ describe('after a restore from backup', () => {
     const { context, server } = await createSyncDevice([buildEntry({ text: 'After the backup' })]);
     server.restoreBackup([]);
 
-    await synchronize(context);
+    await syncAccount(context);
 
     expect(server.listRows('journalEntry')).toMatchObject([{ text: 'After the backup' }]);
   });
@@ -46,7 +46,7 @@ describe('after a restore from backup', () => {
     const { context, server } = await createSyncDevice([editedEntry]);
     server.restoreBackup([buildEntry({ text: 'Plan' })]);
 
-    await synchronize(context);
+    await syncAccount(context);
 
     expect(server.listRows('journalEntry')).toMatchObject([{ text: 'Plan rent' }]);
   });
@@ -55,7 +55,7 @@ describe('after a restore from backup', () => {
     const { context, server } = await createDeviceWithDeletedEntry();
     server.restoreBackup([buildEntry()]);
 
-    await synchronize(context);
+    await syncAccount(context);
 
     expect(server.listRows('journalEntry')).toEqual([]);
   });
@@ -65,7 +65,7 @@ describe('after a restore from backup', () => {
     const { context, server } = await createSyncDevice(rows);
     server.restoreBackup([]);
 
-    await synchronize(context);
+    await syncAccount(context);
 
     expect(server.listRequestBodies('/sync')).toMatchObject([
       { items: [{ entity: 'habit' }, { entity: 'habitLog' }] },
@@ -76,7 +76,7 @@ describe('after a restore from backup', () => {
     const { context, server } = await createSyncDevice([buildEntry()]);
     server.restoreBackup([buildEntry()]);
 
-    await synchronize(context);
+    await syncAccount(context);
 
     expect(server.listRequestBodies('/sync')).toEqual([]);
   });
@@ -85,7 +85,7 @@ describe('after a restore from backup', () => {
     const { context, orm, server } = await createSyncDevice([buildReport()]);
     server.restoreBackup([]);
 
-    await synchronize(context);
+    await syncAccount(context);
 
     expect(await readRows(orm, 'report')).toEqual([]);
   });
@@ -98,7 +98,7 @@ describe('a change that is queued around a restore', () => {
     server.restoreBackup([buildTask()]);
     await saveChange(context, { entity: 'dayTask', id: editedTask.id, fields: SKIP });
 
-    await synchronize(context);
+    await syncAccount(context);
 
     expect(server.listRows('dayTask')).toMatchObject([{ note: 'Asked for help', ...SKIP }]);
   });
@@ -109,7 +109,7 @@ describe('a change that is queued around a restore', () => {
     const fields = { habitId: 'habit-1', date: TODAY, done: true };
     await saveChange(context, { entity: 'habitLog', id: `habit-1:${TODAY}`, fields });
 
-    await synchronize(context);
+    await syncAccount(context);
 
     expect(server.listRequestBodies('/sync').at(-1)).toMatchObject({
       items: [{ entity: 'habit' }, { entity: 'habitLog' }],
@@ -122,7 +122,7 @@ describe('a change that is queued around a restore', () => {
     await interruptRecovery(device.context);
     await saveChange(device.context, { entity: 'habit', id: 'habit-1', fields: { name: 'Run' } });
 
-    await synchronize(device.context);
+    await syncAccount(device.context);
 
     expect(device.server.listRows('habit')).toMatchObject([{ name: 'Run' }]);
   });
@@ -137,7 +137,7 @@ describe('an entry that another device changed after the restore', () => {
     const { context, server } = await createSyncDevice([deviceEntry]);
     server.restoreBackup([buildEntry({ text: 'Plan trip', updatedAt: serverTime })]);
 
-    await synchronize(context);
+    await syncAccount(context);
 
     expect(server.listRequestBodies('/sync')).toMatchObject([
       { items: [{ fields: { text: 'Plan rent' }, baseText: null, updatedAt: deviceTime }] },
@@ -148,7 +148,7 @@ describe('an entry that another device changed after the restore', () => {
     const { context, server } = await createDeviceWithDeletedEntry();
     server.restoreBackup([buildEntry({ text: 'Plan trip', updatedAt: LATER_TIME })]);
 
-    await synchronize(context);
+    await syncAccount(context);
 
     expect(server.listRows('journalEntry')).toMatchObject([{ text: 'Plan trip' }]);
   });
@@ -157,7 +157,7 @@ describe('an entry that another device changed after the restore', () => {
     const { context, server } = await createSyncDevice([buildEntry({ text: 'Plan rent' })]);
     server.restoreBackup([{ ...buildEntry(), fields: null }]);
 
-    await synchronize(context);
+    await syncAccount(context);
 
     expect(server.listRequestBodies('/sync')).toMatchObject([
       { items: [{ fields: { text: 'Plan rent' }, baseText: null }] },
@@ -174,7 +174,7 @@ describe('an entry that another device changed after the restore', () => {
       baseText: 'Plan',
     });
 
-    await synchronize(context);
+    await syncAccount(context);
 
     expect(server.listRequestBodies('/sync').at(-1)).toMatchObject({
       items: [{ op: 'delete', baseText: 'Plan' }],
@@ -185,7 +185,7 @@ describe('an entry that another device changed after the restore', () => {
     const { context, server } = await createSyncDevice([buildEntry({ text: 'Plan' })]);
     server.restoreBackup([buildEntry({ text: 'Plan trip', updatedAt: LATER_TIME })]);
 
-    await synchronize(context);
+    await syncAccount(context);
 
     expect(server.listRequestBodies('/sync')).toEqual([]);
   });
@@ -198,7 +198,7 @@ test('repeats a lost completion of a task that another device changed later', as
   ]);
   server.restoreBackup([buildTask({ ...SKIP, updatedAt: LATER_TIME })]);
 
-  await synchronize(context);
+  await syncAccount(context);
 
   expect(server.listRows('dayTask')).toMatchObject([completion]);
 });
@@ -208,7 +208,7 @@ test('returns the note of a task that the backup lacks as a journal entry', asyn
   const { context, server } = await createSyncDevice([task]);
   server.restoreBackup([]);
 
-  await synchronize(context);
+  await syncAccount(context);
 
   expect(server.listRows('journalEntry')).toMatchObject([
     { text: 'Asked for help', localDate: '2027-03-08' },

@@ -2,7 +2,7 @@ import { createSyncDevice } from '../../testing/createSyncDevice';
 import { buildEntry, buildHabit } from '../../testing/rowBuilders';
 import { readRow, readRows } from '../readRows';
 import { saveChange } from '../saveChange';
-import { synchronize } from '../synchronize';
+import { syncAccount } from '../syncAccount';
 
 const HOUR_MS = 3_600_000;
 const RENAME = { entity: 'habit', id: 'habit-1', fields: { name: 'Run' } } as const;
@@ -45,7 +45,7 @@ test('keeps the queue in save order when the clock moves backwards', async () =>
 test('corrects updatedAt by the offset from the server clock', async () => {
   const { clock, context, readQueue } = await createSyncDevice([buildHabit()]);
   clock.advanceTime(HOUR_MS);
-  await synchronize(context);
+  await syncAccount(context);
 
   await saveChange(context, RENAME);
 

@@ -2,7 +2,7 @@ import { selectValue } from '../../storage/keyValueQueries';
 import { drafts } from '../../storage/schema';
 import { createSyncDevice } from '../../testing/createSyncDevice';
 import { buildEntry, TODAY } from '../../testing/rowBuilders';
-import { synchronize } from '../synchronize';
+import { syncAccount } from '../syncAccount';
 import { createTextEditor, getTextDraftKey } from '../textEditor';
 
 const TARGET = { entity: 'journalEntry', id: 'entry-1', localDate: TODAY } as const;
@@ -25,7 +25,7 @@ test('never changes an item that was sent', async () => {
   const { context, editor, readQueue, server } = await openEditor('Plan');
   await editor.saveText('Plan r');
   server.failRoute('/sync');
-  await synchronize(context).catch(() => undefined);
+  await syncAccount(context).catch(() => undefined);
 
   await editor.saveText('Plan rent');
 
@@ -38,7 +38,7 @@ test('never changes an item that was sent', async () => {
 test('sends the loaded text as baseText after the stored text changed', async () => {
   const { context, editor, readQueue, server } = await openEditor('Plan');
   server.putRows([buildEntry({ text: 'Plan trip' })]);
-  await synchronize(context);
+  await syncAccount(context);
 
   await editor.saveText('Plan rent');
 

@@ -5,7 +5,7 @@ import { discardRejectedItem, readFailedItems, requeueRejectedItem } from '../fa
 import { readRow } from '../readRows';
 import { saveChange } from '../saveChange';
 import { storeServerRows } from '../storeServerRows';
-import { synchronize } from '../synchronize';
+import { syncAccount } from '../syncAccount';
 
 const RENAME = { entity: 'habit', id: 'habit-1', fields: { name: 'Run' } } as const;
 const NEW_GOAL = {
@@ -16,7 +16,7 @@ const NEW_GOAL = {
 
 async function attemptSync(context: SyncContext, attemptCount: number): Promise<void> {
   for (let attempt = 0; attempt < attemptCount; attempt += 1) {
-    await synchronize(context).catch(() => undefined);
+    await syncAccount(context).catch(() => undefined);
   }
 }
 
@@ -30,7 +30,7 @@ async function createDeviceWithRejectedGoal() {
   const device = await createSyncDevice();
   await saveChange(device.context, NEW_GOAL);
   device.server.rejectionCode = 'subscription_required';
-  await synchronize(device.context);
+  await syncAccount(device.context);
   device.server.rejectionCode = null;
   const [rejectedItem] = await readFailedItems(device.orm);
   if (!rejectedItem) throw new Error('The goal was not rejected');
@@ -40,7 +40,7 @@ async function createDeviceWithRejectedGoal() {
 test('removes an applied item from the queue', async () => {
   const { context, readQueue } = await createDeviceWithQueuedRename();
 
-  await synchronize(context);
+  await syncAccount(context);
 
   expect(await readQueue()).toEqual([]);
 });
@@ -53,7 +53,7 @@ test('stores the returned row when the item lost and the pull has nothing new', 
     serverTime: '2027-03-10T09:00:00.000Z',
   });
 
-  await synchronize(context);
+  await syncAccount(context);
 
   expect(await readRow(orm, 'habit', 'habit-1')).toMatchObject({ name: 'Walk' });
 });
@@ -70,7 +70,7 @@ test('ignores a server row that is older than the stored one', async () => {
   const { context, orm, server } = await createSyncDevice();
   const olderRows = server.putRows([buildGoal({ stepsStatus: 'pending' })]);
   server.putRows([buildGoal({ stepsStatus: 'ready' })]);
-  await synchronize(context);
+  await syncAccount(context);
 
   await storeServerRows(context, olderRows);
 
@@ -105,7 +105,7 @@ test('rejects an item that is too large for any request', async () => {
   const { context, orm, server } = await createDeviceWithQueuedRename();
   server.failRoute('/sync', { status: 413, code: 'payload_too_large' });
 
-  await synchronize(context);
+  await syncAccount(context);
 
   expect(await readFailedItems(orm)).toMatchObject([{ rejectionCode: 'too_large' }]);
 });
@@ -114,7 +114,7 @@ test('sends 501 items in two requests', async () => {
   const { context, server } = await createSyncDevice([buildHabit()]);
   await Promise.all(Array.from({ length: 501 }, () => saveChange(context, RENAME)));
 
-  await synchronize(context);
+  await syncAccount(context);
 
   expect(server.listRequestBodies('/sync')).toMatchObject([
     { items: { length: 500 } },
@@ -139,7 +139,7 @@ describe('a rejected item', () => {
     const { context, server } = await createDeviceWithRejectedGoal();
 
     await saveChange(context, { ...NEW_GOAL, id: 'goal-2' });
-    await synchronize(context);
+    await syncAccount(context);
 
     expect(server.listRows('goal')).toMatchObject([{ id: 'goal-2' }]);
   });
@@ -148,7 +148,7 @@ describe('a rejected item', () => {
     const { context, rejectedItem, server } = await createDeviceWithRejectedGoal();
 
     await requeueRejectedItem(context, rejectedItem);
-    await synchronize(context);
+    await syncAccount(context);
 
     expect(server.listRows('goal')).toMatchObject([{ title: 'Move' }]);
   });

@@ -3,7 +3,7 @@ import { pullChanges } from './pull';
 import { pushQueue } from './push';
 
 /** Pushes until the queue is empty, then pulls until nothing is left. Run one call at a time. */
-export async function synchronize(
+export async function syncAccount(
   context: SyncContext,
   onRowsStored: (rowCount: number) => void = () => undefined,
 ): Promise<void> {
