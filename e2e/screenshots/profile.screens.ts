@@ -16,7 +16,7 @@ test('profile', async ({ page, startSignedIn, capture }) => {
   await page.getByRole('button', { name: 'Keep on' }).click();
 
   await page.getByRole('button', { name: 'Name' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Maya Featherstonehaugh '.repeat(3));
+  await page.getByRole('textbox', { name: 'Name' }).fill('A rather long nickname '.repeat(3));
   await capture('profile-name-too-long');
 });
 

@@ -9,7 +9,7 @@ test('welcome and email', async ({ page, device, capture }) => {
   await capture('auth-welcome');
 
   await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('textbox', { name: 'Email address' }).fill('maya@example');
+  await page.getByRole('textbox', { name: 'Email address' }).fill('member@example');
   await page.getByRole('button', { name: 'Send code' }).click();
   await device.goOffline();
   await expect(page.getByText('Connect to sign in.')).toBeVisible();

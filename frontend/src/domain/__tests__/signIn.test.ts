@@ -1,22 +1,25 @@
 import { INVALID_EMAIL_MESSAGE, normalizeEmail, parseCode, validateEmail } from '../signIn';
 
 test('normalizeEmail removes surrounding spaces, invisible marks and capitals', () => {
-  expect(normalizeEmail('\u202a Maya@Example.com\u00a0\u202c')).toBe('maya@example.com');
+  expect(normalizeEmail('\u202a Member@Example.com\u00a0\u202c')).toBe('member@example.com');
 });
 
-test.each(['maya@example.com', "o'neil+app@mail.example.co.uk", 'zoë@bücher.de'])(
+test.each(['member@example.com', "o'neil+app@mail.example.co.uk", 'zoë@bücher.de'])(
   'validateEmail accepts %s',
   (email) => {
     expect(validateEmail(email)).toBeNull();
   },
 );
 
-test.each(['maya', 'maya@example', 'maya@example,com', 'ma ya@example.com', 'maya@example.com.'])(
-  'validateEmail refuses %s',
-  (email) => {
-    expect(validateEmail(email)).toBe(INVALID_EMAIL_MESSAGE);
-  },
-);
+test.each([
+  'member',
+  'member@example',
+  'member@example,com',
+  'mem ber@example.com',
+  'member@example.com.',
+])('validateEmail refuses %s', (email) => {
+  expect(validateEmail(email)).toBe(INVALID_EMAIL_MESSAGE);
+});
 
 test('validateEmail asks for an address when it is empty', () => {
   expect(validateEmail('')).toBe('Enter your email address.');

@@ -5,7 +5,7 @@ import { CodeScreen } from '../CodeScreen';
 import { EmailScreen } from '../EmailScreen';
 import { WelcomeScreen } from '../WelcomeScreen';
 
-const EMAIL = 'maya@example.com';
+const EMAIL = 'member@example.com';
 
 describe('WelcomeScreen', () => {
   test('Continue opens the email screen', async () => {
@@ -44,7 +44,7 @@ describe('EmailScreen', () => {
   test('asks for the code of the normalized address', async () => {
     const { navigations } = await renderEmailScreen();
 
-    await submitEmail(' Maya@Example.com ');
+    await submitEmail(' Member@Example.com ');
 
     expect(navigations).toMatchObject([{ name: 'Code', params: { email: EMAIL } }]);
   });
@@ -52,7 +52,7 @@ describe('EmailScreen', () => {
   test('sends no request for an incomplete address', async () => {
     const { api } = await renderEmailScreen();
 
-    await submitEmail('maya@example');
+    await submitEmail('member@example');
 
     expect(screen.getByText(/Check the address/)).toBeOnTheScreen();
     expect(api.requests).toEqual([]);

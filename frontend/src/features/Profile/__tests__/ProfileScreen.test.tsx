@@ -19,19 +19,19 @@ describe('name', () => {
   test('is saved without surrounding spaces', async () => {
     const { api } = await renderWithFakes(<ProfileScreen />);
 
-    await submitName(' Maya ');
+    await submitName(' Member ');
 
-    expect(api.listRows('user')).toMatchObject([{ displayName: 'Maya' }]);
+    expect(api.listRows('user')).toMatchObject([{ displayName: 'Member' }]);
   });
 
   test('stays in the field when the request fails', async () => {
     const { api } = await renderWithFakes(<ProfileScreen />);
     api.failRoute('/account');
 
-    await submitName('Maya');
+    await submitName('Member');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Check your connection/);
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Member');
   });
 });
 
