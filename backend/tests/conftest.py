@@ -14,6 +14,7 @@ from dev.database import create_database
 from dev.file_storage import LocalFileStorage
 from tests.factories import create_auth_headers, create_user
 from tests.fakes import FakeClock, FakeEmailSender, FakeJobQueue, FakeLiveUpdates
+from tests.guide.support import FakeLanguageModel
 from understory.adapters.purchases import RejectingPurchaseVerifier
 from understory.app import create_app
 from understory.jobs.celery_app import create_celery
@@ -122,7 +123,7 @@ def live_updates():
 
 @pytest.fixture
 def language_model():
-    """Tests that run a model job override this fixture."""
+    return FakeLanguageModel()
 
 
 @pytest.fixture

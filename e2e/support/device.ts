@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { testStackConfig } from '../../dev/stack/testStackConfig';
 import type { Account } from './account';
+import { requestCode } from './accountSteps';
 import { createEmailAddress, fetchMessages, waitForSignInCode } from './mail';
 
 const { apiUrl, previewUrl } = testStackConfig;
@@ -38,9 +39,7 @@ export class Device {
   /** Signs in from the Welcome screen with the emailed code, and returns the address. */
   async signIn(email = createEmailAddress()): Promise<string> {
     const previousMessageCount = (await fetchMessages(email)).length;
-    await this.page.getByRole('button', { name: 'Continue' }).click();
-    await this.page.getByRole('textbox', { name: 'Email address' }).fill(email);
-    await this.page.getByRole('button', { name: 'Send code' }).click();
+    await requestCode(this.page, email);
     const codeField = this.page.getByRole('textbox', { name: '6-digit code' });
     await codeField.fill(await waitForSignInCode(email, previousMessageCount));
     await expect(codeField).toBeHidden();

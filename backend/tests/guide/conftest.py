@@ -2,17 +2,12 @@ import pytest
 
 from dev.purchases import SandboxPurchaseVerifier
 from tests.factories import create_subscriber
-from tests.guide.support import FakeLanguageModel, Member
+from tests.guide.support import Member
 
 
 @pytest.fixture
 def settings(settings):
     return settings.model_copy(update={"llm_retry_delay_seconds": 0})
-
-
-@pytest.fixture
-def language_model():
-    return FakeLanguageModel()
 
 
 @pytest.fixture

@@ -11,7 +11,6 @@ from sqlalchemy import select
 from dev.purchases import SandboxPurchaseVerifier
 from tests.factories import create_auth_headers
 from tests.full_account import create_full_account
-from tests.guide.support import FakeLanguageModel
 from tests.server.request_strategies import OPERATIONS, generate_valid_input, mutate_value
 from understory.models import SYNCED_MODELS, User, db
 
@@ -24,11 +23,6 @@ SEEDED = hypothesis.settings(
 )
 EXAMPLE_COUNTS = {"POST /sync": 150, "DELETE /account": 8}
 ROUTES_WITH_BODY = [route for route, operation in OPERATIONS.items() if "requestBody" in operation]
-
-
-@pytest.fixture
-def language_model():
-    return FakeLanguageModel()
 
 
 @pytest.fixture
